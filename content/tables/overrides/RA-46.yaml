@@ -1,0 +1,5 @@
+# B2.2 is a condition on the disease, not a delay: RG-42 prints it in the designation.
+tableId: RA-46
+hash: d206131cf63601d14a211362831c49b542165323675ec21ed2cbb16987db7186
+rows:
+  - { designation: A2, delay: B2.1, condition: B2.2 }
