@@ -35,5 +35,6 @@ export function formatHeading(paragraphs, spellings) {
 /** Joins `paragraphs`. A list item that forms a row of its own loses its list punctuation. */
 export function formatDesignation(paragraphs) {
   const text = paragraphs.join('\n').replace(/ ?[;,]$/, '');
-  return capitalizeText(text.includes('\n- ') ? text : text.replace(/^- /, ''));
+  const hasSiblingItems = text.includes('\n- ') && !paragraphs[0].endsWith(':');
+  return capitalizeText(hasSiblingItems ? text : text.replace(/^- /, ''));
 }

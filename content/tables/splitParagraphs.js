@@ -21,8 +21,8 @@ const ITEM_BOUNDARY = new RegExp(
     .join('|'),
   'u',
 );
-// After each semicolon, and after a colon that precedes the first semicolon.
-const UNMARKED_ITEM_BOUNDARY = /(?<=;) |(?<=^[^;]*:) (?=.*;)/u;
+// After each semicolon, and after a colon that introduces semicolon-separated items.
+const UNMARKED_ITEM_BOUNDARY = /(?<=;) |(?<=^[^;]*:) (?=.*; )/u;
 
 function splitOutsideParentheses(text, boundary) {
   return text.split(new RegExp(`(?<!\\([^)]*)(?:${boundary.source})`, 'u'));

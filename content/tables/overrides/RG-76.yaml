@@ -9,5 +9,7 @@ splitBefore:
   A17: [confirmées]
 rows:
   - 2-5
-  - { heading: A6, rows: [7-10, { designation: A11.1 }], condition: A11.2 }
+  - heading: A6.1-2
+    rows:
+      - { heading: A6.3, rows: [7-10, { designation: A11.1 }], condition: A11.2 }
   - 12-20
