@@ -1,0 +1,63 @@
+families: [solvents]
+classes:
+  - id: organic-solvents
+    label: solvants organiques liquides
+    links:
+      RG-84: solvants organiques liquides à usage professionnel
+      RA-48: solvants organiques liquides à usage professionnel
+entries:
+  - name: solvants
+    synonyms: [solvents]
+    classes: [organic-solvents]
+  - name: solvants organiques
+    synonyms: [organic solvents, composés organiques volatils, COV, vapeurs de solvants]
+    classes: [organic-solvents]
+    links:
+      RG-4: le benzène et tous les produits en renfermant
+      RA-19: le benzène et tous les produits en renfermant
+      RG-4bis: 'le benzène, le toluène, les xylènes'
+      RA-19bis: 'le benzène, le toluène, les xylènes'
+      RG-12: hydrocarbures aliphatiques halogénés énumérés ci-après
+      RA-21: hydrocarbures aliphatiques halogénés énumérés ci-après
+      RG-59: produits contenant de l'hexane
+      RA-41: produits contenant de l'hexane
+  - name: diluant
+    synonyms:
+      [diluant cellulosique, diluant synthétique, diluant de nettoyage, diluant peinture, thinner]
+    links:
+      RG-84: 'décapants, dissolvants ou diluants'
+      RG-4bis: 'décapants, dissolvants ou diluants'
+      RA-48: de dissolution ou de dilution
+      RA-19bis: de dissolution ou de dilution
+  - name: dissolvant
+    synonyms: [dissolvant pour vernis]
+    links: { RG-84: 'décapants, dissolvants ou diluants', RA-48: de dissolution ou de dilution }
+  - name: décapant solvanté
+    synonyms: [décapant peinture]
+    links:
+      RG-84: 'décapants, dissolvants ou diluants'
+      RA-48: 'de décapage, de dissolution ou de dilution'
+  - name: dégraissant solvanté
+    synonyms: [solvant de dégraissage, solvant de nettoyage, nettoyant freins]
+    links:
+      RG-84: "Utilisation de solvants comme agents d'extraction, d'imprégnation, d'agglomération, de nettoyage"
+      RA-48: des produits d'entretien
+  - name: peinture solvantée
+    synonyms:
+      [
+        peinture glycéro,
+        peinture glycérophtalique,
+        peinture cellulosique,
+        vernis solvanté,
+        laque cellulosique,
+      ]
+    links:
+      RG-84: 'Emploi de vernis, peintures, émaux, mastic, colles, laques'
+      RA-48: 'des peintures, des colles, des vernis'
+  - name: colle solvantée
+    synonyms: [colle néoprène, colle contact]
+    links:
+      RG-84: 'Emploi de vernis, peintures, émaux, mastic, colles, laques'
+      RA-48: 'des peintures, des colles, des vernis'
+      RG-59: avec des produits contenant de l'hexane
+      RA-41: avec des produits contenant de l'hexane
