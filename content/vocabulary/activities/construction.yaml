@@ -1,0 +1,988 @@
+# Building and public works: trades and sectors.
+
+entries:
+  - label: BTP
+    synonyms:
+      [
+        bâtiment,
+        chantier,
+        bâtiment et travaux publics,
+        ouvrier du bâtiment,
+        ouvrière du bâtiment,
+        ouvrier du BTP,
+        artisan du bâtiment,
+        construction worker,
+      ]
+    classes:
+      [
+        cement-on-site,
+        formwork-oil,
+        silica-construction,
+        asbestos-cutting,
+        jackhammers,
+        earthmoving-machines,
+        upper-limb-movements,
+        kneeling,
+        loads-construction,
+        construction-sites,
+        wood-dust,
+        solvent-coatings,
+        lead-paint,
+      ]
+    main:
+      label: 'BTP, bâtiment, chantier : expositions principales'
+      tables: [RG-8, RG-30, RG-42, RG-57, RG-79, RG-98, RA-14, RA-39, RA-46, RA-47, RA-53, RA-57bis]
+  - label: travaux publics
+    synonyms:
+      [
+        TP,
+        génie civil,
+        ouvrier des travaux publics,
+        ouvrier TP,
+        VRD,
+        ouvrier VRD,
+        civil engineering,
+      ]
+    classes:
+      [
+        cement-on-site,
+        formwork-oil,
+        silica-construction,
+        asbestos-cutting,
+        jackhammers,
+        earthmoving-machines,
+        upper-limb-movements,
+        kneeling,
+        loads-public-works,
+        construction-sites,
+        trenches,
+        road-binders,
+      ]
+    main:
+      label: 'travaux publics, TP, génie civil : expositions principales'
+      tables: [RG-25, RG-42, RG-57, RG-69, RG-97, RG-98, RA-22, RA-29, RA-39, RA-46, RA-57]
+  - label: gros œuvre
+    synonyms: [ouvrier du gros œuvre]
+    classes:
+      [
+        cement-on-site,
+        formwork-oil,
+        silica-construction,
+        asbestos-cutting,
+        jackhammers,
+        upper-limb-movements,
+        kneeling,
+        loads-construction,
+        construction-sites,
+      ]
+    main:
+      label: 'gros œuvre : expositions principales'
+      tables: [RG-8, RG-25, RG-42, RG-57, RG-79, RG-98, RA-14, RA-22, RA-39, RA-46, RA-53, RA-57bis]
+  - label: second œuvre
+    synonyms: [rénovation, ouvrier du second œuvre]
+    classes:
+      [
+        upper-limb-movements,
+        kneeling,
+        loads-construction,
+        asbestos-cutting,
+        silica-cutting,
+        hammer-drills,
+        solvent-coatings,
+        lead-paint,
+        wood-dust,
+        construction-sites,
+      ]
+    main:
+      label: 'second œuvre : expositions principales'
+      tables: [RG-30, RG-57, RG-69, RG-79, RG-98, RA-29, RA-39, RA-47, RA-53, RA-57bis]
+  - label: maçon
+    synonyms:
+      [maçonne, maçonnerie, aide-maçon, maçon VRD, maçon coffreur, briqueteur, mason, bricklayer]
+    classes:
+      [
+        cement-on-site,
+        formwork-oil,
+        silica-construction,
+        asbestos-cutting,
+        jackhammers,
+        upper-limb-movements,
+        kneeling,
+        loads-construction,
+        construction-sites,
+      ]
+    main:
+      label: 'maçon, maçonne, maçonnerie : expositions principales'
+      tables: [RG-8, RG-25, RG-57, RG-69, RG-79, RG-98, RA-14, RA-22, RA-29, RA-39, RA-53, RA-57bis]
+  - label: manœuvre
+    synonyms: [manœuvre de chantier, manœuvre du bâtiment, aide de chantier, labourer]
+    classes:
+      [
+        cement-on-site,
+        silica-construction,
+        asbestos-cutting,
+        jackhammers,
+        digging-tools,
+        upper-limb-movements,
+        kneeling,
+        loads-construction,
+        construction-sites,
+      ]
+    main:
+      label: 'manœuvre, manœuvre de chantier : expositions principales'
+      tables: [RG-8, RG-57, RG-69, RG-79, RG-98, RA-14, RA-29, RA-39, RA-53, RA-57bis]
+  - label: chef de chantier
+    synonyms: [cheffe de chantier, chef d'équipe du bâtiment, site foreman]
+    classes: [cement-on-site, silica-construction, asbestos-maintenance, construction-sites]
+    links:
+      RG-42: utilisation d'engins de chantier
+    main:
+      label: 'chef de chantier, cheffe de chantier : expositions principales'
+      tables: [RG-25, RG-30, RG-42, RA-22, RA-47]
+  - label: coffreur
+    synonyms:
+      [coffreuse, bancheur, coffreur-bancheur, coffreur-boiseur, coffrage, décoffrage, formworker]
+    classes:
+      [
+        cement-on-site,
+        formwork-oil,
+        silica-construction,
+        noise-concrete-vibrators,
+        hammer-drills,
+        hammering,
+        upper-limb-movements,
+        kneeling,
+        loads-construction,
+        construction-sites,
+      ]
+    main:
+      label: 'coffreur, coffreuse, bancheur : expositions principales'
+      tables: [RG-8, RG-36, RG-57, RG-69, RG-79, RG-98, RA-14, RA-25, RA-29, RA-39, RA-53, RA-57bis]
+  - label: ferrailleur du bâtiment
+    synonyms: [ferrailleuse, ferraillage, armaturier, poseur d'armatures, steel fixer]
+    classes:
+      [
+        cement-on-site,
+        noise-metalwork,
+        upper-limb-movements,
+        kneeling,
+        loads-construction,
+        construction-sites,
+      ]
+    main:
+      label: 'ferrailleur du bâtiment, ferrailleuse : expositions principales'
+      tables: [RG-57, RG-79, RG-98, RA-39, RA-53, RA-57bis]
+  - label: chapiste
+    synonyms: [dallagiste, applicateur de chape, coulage de chape, dallage, ragréage, screed layer]
+    classes:
+      [
+        cement-on-site,
+        silica-construction,
+        upper-limb-movements,
+        kneeling,
+        loads-construction,
+        construction-sites,
+      ]
+    main:
+      label: 'chapiste, dallagiste : expositions principales'
+      tables: [RG-8, RG-57, RG-79, RG-98, RA-14, RA-39, RA-53, RA-57bis]
+  - label: cimentier
+    synonyms: [cimentière, bétonneur, bétonnage, coulage du béton, bétonnière, concrete worker]
+    classes:
+      [
+        cement-on-site,
+        formwork-oil,
+        silica-construction,
+        noise-concrete-vibrators,
+        upper-limb-movements,
+        loads-construction,
+        construction-sites,
+      ]
+    main:
+      label: 'cimentier, cimentière : expositions principales'
+      tables: [RG-8, RG-57, RG-98, RA-14, RA-39, RA-57bis]
+  - label: carreleur
+    synonyms: [carreleuse, carrelage, pose de carrelage, carreleur-mosaïste, mosaïste, tiler]
+    classes:
+      [
+        cement-on-site,
+        silica-cutting,
+        asbestos-cutting,
+        noise-minerals,
+        epoxy-resins,
+        upper-limb-movements,
+        kneeling,
+        loads-construction,
+        construction-sites,
+      ]
+    main:
+      label: 'carreleur, carreleuse, carrelage : expositions principales'
+      tables: [RG-8, RG-25, RG-57, RG-79, RG-98, RA-14, RA-22, RA-39, RA-53, RA-57bis]
+  - label: solier
+    synonyms:
+      [
+        solière,
+        moquettiste,
+        solier-moquettiste,
+        poseur de sols,
+        poseur de revêtements de sol,
+        floor layer,
+      ]
+    classes:
+      [
+        kneeling,
+        repeated-gripping,
+        loads-construction,
+        solvent-coatings,
+        epoxy-resins,
+        polyurethane-adhesives,
+        asbestos-cutting,
+        cement-on-site,
+      ]
+    main:
+      label: 'solier, solière, moquettiste : expositions principales'
+      tables: [RG-30, RG-57, RG-79, RG-84, RG-98, RA-39, RA-47, RA-48, RA-53, RA-57bis]
+  - label: parqueteur
+    synonyms:
+      [parqueteuse, poseur de parquet, ponçage de parquet, vitrificateur, vitrification de parquet]
+    classes:
+      [
+        kneeling,
+        repeated-gripping,
+        loads-construction,
+        wood-dust,
+        sanders,
+        solvent-coatings,
+        polyurethane-coatings,
+      ]
+    links:
+      RG-43: emploi et manipulation de l'aldéhyde formique
+      RG-43bis: vernissage de parquets
+    main:
+      label: 'parqueteur, parqueteuse : expositions principales'
+      tables: [RG-47, RG-57, RG-79, RG-98, RA-36, RA-39, RA-53, RA-57bis]
+  - label: plâtrier
+    synonyms: [plâtrière, plâtrerie, staffeur, stucateur, plasterer]
+    classes:
+      [
+        upper-limb-movements,
+        kneeling,
+        climbing,
+        loads-construction,
+        asbestos-cutting,
+        cement-on-site,
+        silica-construction,
+        construction-sites,
+      ]
+    main:
+      label: 'plâtrier, plâtrière : expositions principales'
+      tables: [RG-30, RG-57, RG-79, RG-98, RA-39, RA-47, RA-53, RA-57bis]
+  - label: plaquiste
+    synonyms:
+      [
+        plâtrier-plaquiste,
+        jointeur,
+        poseur de cloisons,
+        poseur de faux plafonds,
+        pose de placo,
+        drywall installer,
+      ]
+    classes:
+      [
+        upper-limb-movements,
+        kneeling,
+        climbing,
+        loads-construction,
+        asbestos-cutting,
+        fastening-guns,
+        sanders,
+        construction-sites,
+      ]
+    main:
+      label: 'plaquiste, plâtrier-plaquiste : expositions principales'
+      tables: [RG-30, RG-57, RG-69, RG-79, RG-98, RA-29, RA-39, RA-47, RA-53, RA-57bis]
+  - label: peintre
+    synonyms:
+      [
+        peintre en bâtiment,
+        peintre décorateur,
+        peintre décoratrice,
+        peintre-tapissier,
+        travaux de peinture,
+        painter,
+      ]
+    classes:
+      [
+        upper-limb-movements,
+        kneeling,
+        climbing,
+        solvent-coatings,
+        benzene-coatings,
+        lead-paint,
+        polyurethane-coatings,
+        epoxy-resins,
+        acrylate-products,
+        asbestos-cutting,
+        sanders,
+        loads-construction,
+      ]
+    main:
+      label: 'peintre, peintre en bâtiment : expositions principales'
+      tables: [RG-1, RG-57, RG-62, RG-65, RG-84, RG-98, RA-18, RA-39, RA-43, RA-44, RA-48, RA-57bis]
+  - label: façadier
+    synonyms: [façadière, ravaleur, ravalement de façade, enduiseur, crépisseur]
+    classes:
+      [
+        cement-on-site,
+        silica-construction,
+        upper-limb-movements,
+        climbing,
+        loads-construction,
+        solvent-coatings,
+        lead-paint,
+        construction-sites,
+      ]
+    main:
+      label: 'façadier, façadière, ravaleur : expositions principales'
+      tables: [RG-8, RG-25, RG-57, RG-98, RA-14, RA-22, RA-39, RA-57bis]
+  - label: couvreur
+    synonyms: [couvreuse, couvreur-zingueur, zingueur, travaux de toiture, roofer]
+    classes:
+      [
+        kneeling,
+        upper-limb-movements,
+        climbing,
+        loads-construction,
+        asbestos-cutting,
+        lead-solder,
+        silica-cutting,
+        nailers,
+        construction-sites,
+      ]
+    main:
+      label: 'couvreur, couvreuse : expositions principales'
+      tables:
+        [RG-1, RG-30, RG-30bis, RG-57, RG-79, RG-98, RA-18, RA-39, RA-47, RA-47bis, RA-53, RA-57bis]
+  - label: étancheur
+    synonyms: [étancheuse, étanchéiste, étanchéité, asphalteur, waterproofer]
+    classes:
+      [
+        kneeling,
+        repeated-gripping,
+        loads-construction,
+        coal-tar,
+        solvent-coatings,
+        polyurethane-coatings,
+        asbestos-cutting,
+        construction-sites,
+      ]
+    links:
+      RG-16:
+        [
+          "travaux d'étanchéité, de revêtement de toitures ou terrasses",
+          'manipulation des goudrons, huiles et brais de houille',
+        ]
+    main:
+      label: 'étancheur, étancheuse : expositions principales'
+      tables: [RG-16, RG-16bis, RG-57, RG-79, RG-98, RA-35, RA-35bis, RA-39, RA-53, RA-57bis]
+  - label: bardeur
+    synonyms: [bardeuse, bardage, poseur de bardage]
+    classes:
+      [
+        upper-limb-movements,
+        loads-construction,
+        noise-metalwork,
+        nailers,
+        asbestos-cutting,
+        construction-sites,
+      ]
+    main:
+      label: 'bardeur, bardeuse : expositions principales'
+      tables: [RG-42, RG-57, RG-98, RA-39, RA-46, RA-57bis]
+  - label: charpentier
+    synonyms:
+      [charpentière, charpenterie, charpentier-couvreur, constructeur d'ossatures, carpenter]
+    classes:
+      [
+        wood-dust,
+        noise-woodworking,
+        wood-preservatives,
+        nailers,
+        sanders,
+        upper-limb-movements,
+        kneeling,
+        loads-construction,
+        asbestos-cutting,
+        construction-sites,
+      ]
+    main:
+      label: 'charpentier, charpentière : expositions principales'
+      tables:
+        [RG-42, RG-47, RG-57, RG-69, RG-79, RG-98, RA-29, RA-36, RA-39, RA-46, RA-53, RA-57bis]
+  - label: charpentier métallique
+    synonyms:
+      [
+        monteur en charpente métallique,
+        construction métallique,
+        monteur de structures métalliques,
+        steel erector,
+      ]
+    classes:
+      [
+        grinding,
+        impact-wrenches,
+        arc-welding,
+        lead-paint,
+        upper-limb-movements,
+        loads-construction,
+        asbestos-maintenance,
+        construction-sites,
+      ]
+    main:
+      label: 'charpentier métallique, monteur en charpente métallique : expositions principales'
+      tables: [RG-42, RG-57, RG-69, RG-98, RA-29, RA-39, RA-46, RA-57bis]
+  - label: plombier
+    synonyms: [plombière, plomberie, plombier-chauffagiste, installateur sanitaire, plumber]
+    classes:
+      [
+        kneeling,
+        upper-limb-movements,
+        loads-construction,
+        asbestos-maintenance,
+        lead-solder,
+        cadmium-brazing,
+        hammer-drills,
+        wastewater,
+        construction-sites,
+      ]
+    main:
+      label: 'plombier, plombière, plomberie : expositions principales'
+      tables:
+        [RG-1, RG-30, RG-30bis, RG-57, RG-79, RG-98, RA-18, RA-39, RA-47, RA-47bis, RA-53, RA-57bis]
+  - label: chauffagiste
+    synonyms:
+      [
+        technicien de chauffage,
+        installateur thermique,
+        dépanneur de chaudières,
+        entretien de chaudières,
+        heating engineer,
+      ]
+    classes:
+      [
+        kneeling,
+        upper-limb-movements,
+        loads-construction,
+        asbestos-maintenance,
+        soot-removal,
+        furnace-gases,
+        lead-solder,
+        cadmium-brazing,
+        hammer-drills,
+      ]
+    main:
+      label: 'chauffagiste, technicien de chauffage : expositions principales'
+      tables:
+        [
+          RG-30,
+          RG-30bis,
+          RG-57,
+          RG-64,
+          RG-79,
+          RG-98,
+          RA-39,
+          RA-40,
+          RA-47,
+          RA-47bis,
+          RA-53,
+          RA-57bis,
+        ]
+  - label: frigoriste
+    synonyms:
+      [
+        climaticien,
+        technicien du froid,
+        installateur de climatisation,
+        technicien CVC,
+        refrigeration technician,
+      ]
+    classes:
+      [
+        upper-limb-movements,
+        kneeling,
+        cadmium-brazing,
+        asbestos-maintenance,
+        polyurethane-foams,
+        loads-construction,
+      ]
+    links:
+      RG-12: trichlorofluorométhane
+      RG-27: réparation des appareils frigorifiques
+      RG-66: fréons
+      RA-21: trichlorofluorométhane
+    main:
+      label: 'frigoriste, climaticien : expositions principales'
+      tables: [RG-27, RG-30, RG-57, RG-61, RG-66, RG-98, RA-39, RA-42, RA-47, RA-57bis]
+  - label: électricien
+    synonyms:
+      [électricienne, électricien du bâtiment, électricité, installateur électrique, electrician]
+    classes:
+      [
+        upper-limb-movements,
+        kneeling,
+        climbing,
+        hammer-drills,
+        asbestos-maintenance,
+        silica-construction,
+        loads-construction,
+        construction-sites,
+      ]
+    main:
+      label: 'électricien, électricienne : expositions principales'
+      tables:
+        [
+          RG-30,
+          RG-30bis,
+          RG-57,
+          RG-69,
+          RG-79,
+          RG-98,
+          RA-29,
+          RA-39,
+          RA-47,
+          RA-47bis,
+          RA-53,
+          RA-57bis,
+        ]
+  - label: électricien industriel
+    synonyms: [électrotechnicien, électrotechnicienne, électricien de maintenance]
+    classes: [upper-limb-movements, kneeling, asbestos-maintenance, chlorinated-degreasing]
+    links:
+      RG-9: l'entretien des transformateurs et des condensateurs
+    main:
+      label: 'électricien industriel, électrotechnicien : expositions principales'
+      tables: [RG-30, RG-30bis, RG-57, RA-39, RA-47, RA-47bis]
+  - label: monteur de réseaux électriques
+    synonyms: [lignard, monteur de lignes, ligneur, lineworker]
+    classes: [upper-limb-movements, climbing, utility-lines, loads-public-works, coal-tar]
+    main:
+      label: 'monteur de réseaux électriques, lignard : expositions principales'
+      tables: [RG-19, RG-57, RG-98, RA-39]
+  - label: technicien télécom
+    synonyms:
+      [
+        technicienne télécom,
+        technicien fibre optique,
+        installateur télécom,
+        tireur de câbles,
+        antenniste,
+      ]
+    classes:
+      [upper-limb-movements, kneeling, climbing, utility-lines, asbestos-maintenance, hammer-drills]
+    main:
+      label: 'technicien télécom, technicienne télécom : expositions principales'
+      tables: [RG-30, RG-57, RG-79, RA-39, RA-47, RA-53]
+  - label: ascensoriste
+    synonyms: [technicien d'ascenseurs, lift engineer]
+    classes:
+      [
+        upper-limb-movements,
+        kneeling,
+        lubricants,
+        asbestos-maintenance,
+        cleaning-solvents,
+        loads-construction,
+      ]
+    main:
+      label: 'ascensoriste : expositions principales'
+      tables: [RG-30, RG-30bis, RG-57, RG-98, RA-39, RA-47, RA-47bis, RA-57bis]
+  - label: serrurier
+    synonyms:
+      [serrurière, métallier, métallière, serrurier-métallier, serrurerie, métallerie, locksmith]
+    classes:
+      [
+        grinding,
+        hammering,
+        arc-welding,
+        upper-limb-movements,
+        loads-construction,
+        lead-paint,
+        asbestos-maintenance,
+      ]
+    main:
+      label: 'serrurier, serrurière, métallier : expositions principales'
+      tables: [RG-42, RG-44, RG-57, RG-69, RG-98, RA-29, RA-39, RA-46, RA-57bis]
+  - label: vitrier
+    synonyms: [vitrière, miroitier, miroiterie, poseur de vitrages, glazier]
+    classes: [upper-limb-movements, loads-construction, lead-paint]
+    main:
+      label: 'vitrier, vitrière, miroitier : expositions principales'
+      tables: [RG-57, RG-98, RA-39, RA-57bis]
+  - label: poseur de menuiseries
+    synonyms:
+      [poseur de fenêtres, poseur de fermetures, storiste, poseur de vérandas, window fitter]
+    classes:
+      [
+        upper-limb-movements,
+        kneeling,
+        loads-construction,
+        hammer-drills,
+        polyurethane-foams,
+        asbestos-cutting,
+        wood-dust,
+      ]
+    main:
+      label: 'poseur de menuiseries, poseur de fenêtres : expositions principales'
+      tables: [RG-57, RG-69, RG-79, RG-98, RA-29, RA-39, RA-53, RA-57bis]
+  - label: cuisiniste
+    synonyms: [poseur de cuisines, monteur de meubles, kitchen fitter]
+    classes: [upper-limb-movements, kneeling, loads-delivery, wood-dust, sanders]
+    main:
+      label: 'cuisiniste, poseur de cuisines : expositions principales'
+      tables: [RG-57, RG-79, RG-98, RA-39, RA-53, RA-57bis]
+  - label: échafaudeur
+    synonyms: [monteur d'échafaudages, échafaudage, scaffolder]
+    classes: [upper-limb-movements, climbing, loads-construction, hammering, construction-sites]
+    main:
+      label: 'échafaudeur : expositions principales'
+      tables: [RG-57, RG-98, RA-39, RA-57bis]
+  - label: cordiste
+    synonyms: [travaux sur cordes, rope access technician]
+    classes: [upper-limb-movements, hammer-drills, silica-construction]
+    main:
+      label: 'cordiste : expositions principales'
+      tables: [RG-57, RA-39]
+  - label: calorifugeur
+    synonyms: [calorifugeuse, calorifugeage, isolation industrielle, floqueur, flocage, lagger]
+    classes: [asbestos-insulation, polyurethane-foams, upper-limb-movements, kneeling]
+    main:
+      label: 'calorifugeur, calorifugeuse, calorifugeage : expositions principales'
+      tables: [RG-30, RG-30bis, RG-30ter, RA-47, RA-47bis, RA-47ter]
+  - label: poseur d'isolation
+    synonyms: [isolation thermique, isolateur, projeteur de mousse, insulation installer]
+    classes:
+      [asbestos-insulation, polyurethane-foams, upper-limb-movements, kneeling, loads-construction]
+    main:
+      label: "poseur d'isolation, isolation thermique : expositions principales"
+      tables: [RG-30, RG-57, RG-62, RA-39, RA-43, RA-47]
+  - label: désamianteur
+    synonyms: [désamianteuse, opérateur de désamiantage]
+    classes: [asbestos-removal, upper-limb-movements, loads-construction, grinding]
+    main:
+      label: 'désamianteur, désamianteuse : expositions principales'
+      tables: [RG-30, RG-30bis, RG-30ter, RA-47, RA-47bis, RA-47ter]
+  - label: démolisseur
+    synonyms:
+      [démolition, déconstruction, ouvrier de démolition, curage de bâtiment, demolition worker]
+    classes:
+      [
+        asbestos-removal,
+        silica-construction,
+        jackhammers,
+        digging-tools,
+        earthmoving-machines,
+        lead-paint,
+        upper-limb-movements,
+        loads-construction,
+        construction-sites,
+      ]
+    main:
+      label: 'démolisseur, démolition : expositions principales'
+      tables:
+        [RG-25, RG-30, RG-42, RG-57, RG-69, RG-98, RA-22, RA-29, RA-39, RA-46, RA-47, RA-57bis]
+  - label: diagnostiqueur immobilier
+    synonyms: [diagnostiqueuse immobilière]
+    links:
+      RG-30: locaux et annexes revêtus ou contenant des matériaux à base d'amiante
+      RA-47: locaux et annexes revêtus ou contenant des matériaux à base d'amiante
+  - label: terrassier
+    synonyms: [terrassement, ouvrier terrassier, groundworker]
+    classes:
+      [
+        jackhammers,
+        digging-tools,
+        earthmoving-machines,
+        silica-construction,
+        trenches,
+        upper-limb-movements,
+        loads-public-works,
+        construction-sites,
+      ]
+    main:
+      label: 'terrassier, terrassement : expositions principales'
+      tables: [RG-42, RG-57, RG-69, RG-97, RG-98, RA-29, RA-39, RA-46, RA-57]
+  - label: conducteur d'engins
+    synonyms:
+      [
+        conductrice d'engins,
+        conducteur d'engins de chantier,
+        chauffeur d'engins,
+        pelleteur,
+        pelliste,
+        conducteur de pelle,
+        heavy equipment operator,
+      ]
+    classes: [earthmoving-machines, silica-construction, repeated-gripping]
+    main:
+      label: "conducteur d'engins, conductrice d'engins : expositions principales"
+      tables: [RG-42, RG-97, RA-46, RA-57]
+  - label: grutier
+    synonyms: [grutière, conducteur de grue, grue, crane operator]
+    classes: [crane-operation, hand-movements]
+    main:
+      label: 'grutier : expositions principales'
+      tables: [RG-97]
+  - label: canalisateur
+    synonyms: [canalisatrice, poseur de canalisations, pose de canalisations, pipelayer]
+    classes:
+      [
+        wastewater,
+        trenches,
+        asbestos-cutting,
+        jackhammers,
+        cement-on-site,
+        silica-construction,
+        upper-limb-movements,
+        kneeling,
+        loads-public-works,
+        construction-sites,
+      ]
+    links:
+      RG-19:
+        [
+          pose de canalisation d'eau ou d'égout,
+          travaux effectués dans les égouts,
+          'les tranchées, les tunnels, les galeries, les souterrains',
+        ]
+      RA-5:
+        [
+          pose de canalisation d'eau ou d'égout,
+          travaux effectués dans les égouts,
+          'les tranchées, les tunnels, les galeries, les souterrains',
+        ]
+    main:
+      label: 'canalisateur, canalisatrice : expositions principales'
+      tables: [RG-19, RG-30, RG-57, RG-69, RG-79, RG-98, RA-5, RA-29, RA-39, RA-47, RA-53]
+  - label: ouvrier routier
+    synonyms:
+      [
+        travaux routiers,
+        applicateur d'enrobés,
+        constructeur de routes,
+        tireur au râteau,
+        goudronneur,
+        goudronnage,
+        pose d'enrobés,
+        road worker,
+      ]
+    classes:
+      [
+        road-binders,
+        jackhammers,
+        earthmoving-machines,
+        silica-construction,
+        upper-limb-movements,
+        loads-public-works,
+        construction-sites,
+      ]
+    links:
+      RG-19: construction et entretien des voies de circulation
+    main:
+      label: "ouvrier routier, travaux routiers, applicateur d'enrobés : expositions principales"
+      tables: [RG-16, RG-16bis, RG-42, RG-57, RG-97, RG-98, RA-35, RA-35bis, RA-39, RA-46, RA-57]
+  - label: cantonnier
+    synonyms:
+      [
+        cantonnière,
+        agent de voirie,
+        agent des routes,
+        agent d'exploitation de la route,
+        agent communal,
+        employé communal,
+      ]
+    classes:
+      [
+        garden-machinery,
+        jackhammers,
+        road-binders,
+        pesticide-use,
+        tractor-driving,
+        upper-limb-movements,
+        loads-public-works,
+      ]
+    links:
+      RG-19: [curage des fossés, construction et entretien des voies de circulation]
+      RA-5: curage des fossés
+      RA-5bis: toute zone présentant un couvert végétal
+    main:
+      label: 'cantonnier, cantonnière, agent de voirie : expositions principales'
+      tables: [RG-19, RG-42, RG-57, RG-69, RG-97, RG-98, RA-5, RA-29, RA-39, RA-46, RA-57]
+  - label: paveur
+    synonyms: [paveuse, pavage, poseur de bordures, dalleur]
+    classes:
+      [
+        kneeling,
+        upper-limb-movements,
+        loads-public-works,
+        cement-on-site,
+        silica-cutting,
+        noise-minerals,
+        hammering,
+        construction-sites,
+      ]
+    main:
+      label: 'paveur, paveuse : expositions principales'
+      tables: [RG-25, RG-57, RG-79, RG-98, RA-22, RA-39, RA-53]
+  - label: foreur
+    synonyms: [foreuse, forage, sondeur, puisatier, driller]
+    classes:
+      [
+        silica-extraction,
+        jackhammers,
+        cement-on-site,
+        lubricants,
+        upper-limb-movements,
+        loads-public-works,
+        construction-sites,
+      ]
+    main:
+      label: 'foreur, foreuse, forage : expositions principales'
+      tables: [RG-25, RG-42, RG-69, RG-98, RA-29, RA-46]
+  - label: scieur-carotteur
+    synonyms: [carottage, sciage du béton, rainurage, ponçage du béton]
+    classes:
+      [
+        silica-cutting,
+        noise-minerals,
+        hammer-drills,
+        asbestos-cutting,
+        upper-limb-movements,
+        loads-construction,
+      ]
+    main:
+      label: 'scieur-carotteur, carottage : expositions principales'
+      tables: [RG-25, RG-42, RG-69, RA-22, RA-29]
+  - label: ouvrier de tunnel
+    synonyms: [travaux souterrains, tunnelier, creusement de tunnel, tunnel worker]
+    classes:
+      [
+        silica-extraction,
+        trenches,
+        jackhammers,
+        earthmoving-machines,
+        cement-on-site,
+        noise-explosives,
+        loads-public-works,
+        construction-sites,
+      ]
+    links:
+      RG-28: travaux souterrains
+      RG-29: interventions en milieu hyperbare
+      RG-43bis: résines urée formol pour la consolidation de terrain
+    main:
+      label: 'ouvrier de tunnel, travaux souterrains : expositions principales'
+      tables: [RG-25, RG-28, RG-29, RG-42, RG-69, RG-98, RA-5, RA-29, RA-46]
+  - label: poseur de voies
+    synonyms: [agent de la voie, poseur de voies ferrées, travaux ferroviaires, track worker]
+    classes:
+      [
+        jackhammers,
+        grinding,
+        coal-tar,
+        silica-construction,
+        upper-limb-movements,
+        kneeling,
+        loads-public-works,
+      ]
+    links:
+      RG-19: construction et entretien des voies de circulation
+    main:
+      label: 'poseur de voies, agent de la voie : expositions principales'
+      tables: [RG-42, RG-57, RG-69, RG-79, RG-98, RA-29, RA-39, RA-46, RA-53]
+  - label: ramoneur
+    synonyms: [ramoneuse, ramonage, chimney sweep]
+    classes: [soot-removal, furnace-gases, asbestos-maintenance, upper-limb-movements]
+    main:
+      label: 'ramoneur, ramoneuse, ramonage : suies'
+      tables: [RG-16, RG-16bis, RG-36bis, RA-25bis, RA-35, RA-35bis]
+  - label: fumiste
+    synonyms: [maçon fumiste, fumisterie, briqueteur réfractaire, réfection de fours]
+    classes:
+      [
+        asbestos-insulation,
+        cement-on-site,
+        jackhammers,
+        upper-limb-movements,
+        kneeling,
+        loads-construction,
+      ]
+    links:
+      RG-16: imprégnation de briques réfractaires
+      RG-25: produits réfractaires
+    main:
+      label: 'fumiste, maçon fumiste : expositions principales'
+      tables: [RG-25, RG-30, RG-30bis, RG-57, RG-98, RA-39, RA-47, RA-47bis, RA-57bis]
+  - label: applicateur de résine
+    synonyms: [résineur, poseur de sols en résine]
+    classes:
+      [
+        epoxy-resins,
+        amine-hardeners,
+        polyurethane-coatings,
+        methyl-methacrylate,
+        cleaning-solvents,
+        kneeling,
+        repeated-gripping,
+      ]
+    main:
+      label: 'applicateur de résine, résineur : expositions principales'
+      tables: [RG-51, RG-57, RG-62, RG-79, RG-82, RG-84, RA-39, RA-43, RA-44, RA-48, RA-53]
+  - label: tailleur de pierre
+    synonyms:
+      [tailleuse de pierre, taille de pierre, sculpteur sur pierre, graveur sur pierre, stonemason]
+    classes:
+      [
+        silica-stonework,
+        noise-minerals,
+        jackhammers,
+        hammering,
+        upper-limb-movements,
+        loads-construction,
+      ]
+    main:
+      label: 'tailleur de pierre, tailleuse de pierre : expositions principales'
+      tables: [RG-25, RG-42, RG-57, RG-69, RA-22, RA-29, RA-39, RA-46]
+  - label: marbrier
+    synonyms: [marbrière, granitier, marbrerie, marbrier funéraire, façonnier de plans de travail]
+    classes:
+      [
+        silica-stonework,
+        noise-minerals,
+        grinding,
+        cement-on-site,
+        upper-limb-movements,
+        loads-construction,
+        loads-funerals,
+      ]
+    main:
+      label: 'marbrier, marbrière, granitier : expositions principales'
+      tables: [RG-25, RG-42, RG-57, RG-69, RG-98, RA-22, RA-29, RA-39, RA-46, RA-57bis]
+  - label: géomètre
+    synonyms: [géomètre-topographe, topographe, arpenteur, expert foncier, land surveyor]
+    links:
+      RG-19: expertise agricole et foncière, arpentage et levé de plan
+      RA-5bis: toute zone présentant un couvert végétal
+  - label: agent de maintenance des bâtiments
+    synonyms: [agent technique, ouvrier d'entretien, factotum, homme toutes mains, handyman]
+    classes:
+      [
+        upper-limb-movements,
+        kneeling,
+        climbing,
+        asbestos-maintenance,
+        hammer-drills,
+        solvent-coatings,
+      ]
+    main:
+      label: 'agent de maintenance des bâtiments, agent technique : expositions principales'
+      tables: [RG-30, RG-57, RG-79, RA-39, RA-47, RA-53]

@@ -1,0 +1,834 @@
+# Crops, livestock, forestry, landscaping, fishing and animal care.
+
+entries:
+  - label: agriculteur
+    synonyms:
+      [
+        agricultrice,
+        agriculture,
+        exploitant agricole,
+        exploitante agricole,
+        paysan,
+        paysanne,
+        fermier,
+        fermière,
+        ferme,
+        polyculture-élevage,
+        farmer,
+      ]
+    classes:
+      [
+        pesticide-use,
+        insecticide-use,
+        herbicide-use,
+        tractor-driving,
+        noise-farm-machinery,
+        loads-farming,
+        upper-limb-movements,
+        kneeling,
+        grain-dust,
+        mouldy-hay,
+        animal-allergens,
+        ruminants,
+        cattle,
+        animal-care,
+        mammals,
+        rodents,
+        farm-work,
+        petrol-tools,
+      ]
+    main:
+      label: 'agriculteur, agricultrice, agriculture : expositions principales'
+      tables:
+        [RG-57, RG-66, RG-66bis, RG-97, RG-98, RG-102, RA-39, RA-45, RA-57, RA-57bis, RA-58, RA-61]
+  - label: ouvrier agricole
+    synonyms:
+      [ouvrière agricole, salarié agricole, salariée agricole, saisonnier agricole, farm worker]
+    classes:
+      [
+        pesticide-use,
+        insecticide-use,
+        herbicide-use,
+        tractor-driving,
+        noise-farm-machinery,
+        loads-farming,
+        upper-limb-movements,
+        kneeling,
+        grain-dust,
+        mouldy-hay,
+        animal-allergens,
+        ruminants,
+        animal-care,
+        mammals,
+        rodents,
+        farm-work,
+      ]
+    main:
+      label: 'ouvrier agricole, ouvrière agricole, salarié agricole : expositions principales'
+      tables:
+        [RG-57, RG-66, RG-79, RG-97, RG-98, RG-102, RA-39, RA-45, RA-57, RA-57bis, RA-58, RA-61]
+  - label: céréalier
+    synonyms:
+      [céréalière, grandes cultures, cultivateur, cultivatrice, betteravier, moisson, arable farmer]
+    classes:
+      [
+        pesticide-use,
+        insecticide-use,
+        herbicide-use,
+        tractor-driving,
+        noise-farm-machinery,
+        loads-farming,
+        grain-dust,
+        rodents,
+        lubricants,
+        farm-work,
+      ]
+    main:
+      label: 'céréalier, céréalière, grandes cultures : expositions principales'
+      tables: [RG-66, RG-97, RG-102, RA-45, RA-57, RA-58, RA-59, RA-61]
+  - label: tractoriste
+    synonyms:
+      [
+        conducteur d'engins agricoles,
+        chauffeur agricole,
+        entrepreneur de travaux agricoles,
+        ETA,
+        CUMA,
+        tractor driver,
+      ]
+    classes:
+      [
+        tractor-driving,
+        noise-farm-machinery,
+        pesticide-use,
+        insecticide-use,
+        lubricants,
+        loads-landscaping,
+        farm-work,
+      ]
+    main:
+      label: "tractoriste, conducteur d'engins agricoles : expositions principales"
+      tables: [RG-97, RG-102, RA-46, RA-57, RA-58, RA-59, RA-61]
+  - label: viticulteur
+    synonyms:
+      [
+        viticultrice,
+        viticulture,
+        vigneron,
+        vigneronne,
+        ouvrier viticole,
+        ouvrière viticole,
+        vigne,
+        vignoble,
+        winegrower,
+      ]
+    classes:
+      [
+        pesticide-use,
+        insecticide-use,
+        herbicide-use,
+        tractor-driving,
+        noise-farm-machinery,
+        loads-farming,
+        upper-limb-movements,
+        kneeling,
+        sulphites,
+        farm-work,
+      ]
+    links:
+      RG-20: emploi de pesticides arsenicaux
+      RA-10: traitements anticryptogamiques de la vigne
+      RA-29: utilisation de sécateurs pneumatiques
+    main:
+      label: 'viticulteur, viticultrice, viticulture, vigneron : expositions principales'
+      tables: [RG-20, RG-57, RG-97, RG-98, RG-102, RA-10, RA-39, RA-57, RA-58, RA-59, RA-61]
+  - label: vendangeur
+    synonyms: [vendangeuse, vendanges, grape picker]
+    classes: [repeated-gripping, kneeling, loads-farming, treated-crops, sweet-fruit, farm-work]
+    main:
+      label: 'vendangeur, vendangeuse, vendanges : expositions principales'
+      tables: [RG-57, RG-79, RG-98, RA-39, RA-53, RA-57bis]
+  - label: arboriculteur
+    synonyms: [arboricultrice, arboriculture, verger, ouvrier arboricole, oléiculteur, fruit grower]
+    classes:
+      [
+        pesticide-use,
+        insecticide-use,
+        tractor-driving,
+        loads-farming,
+        upper-limb-movements,
+        climbing,
+        sweet-fruit,
+        farm-allergens,
+        farm-work,
+      ]
+    links:
+      RA-29: utilisation de sécateurs pneumatiques
+    main:
+      label: 'arboriculteur, arboricultrice, arboriculture : expositions principales'
+      tables: [RG-57, RG-98, RG-102, RA-39, RA-57, RA-57bis, RA-58, RA-59, RA-61]
+  - label: cueilleur
+    synonyms: [cueilleuse, cueillette de fruits, tri de fruits, station fruitière, fruit picker]
+    classes: [upper-limb-movements, loads-farming, treated-crops, sweet-fruit, farm-allergens]
+    main:
+      label: 'cueilleur, cueilleuse : expositions principales'
+      tables: [RG-57, RG-98, RA-39, RA-57bis]
+  - label: maraîcher
+    synonyms: [maraîchère, maraîchage, légumier, serriste, endivier, market gardener]
+    classes:
+      [
+        pesticide-use,
+        insecticide-use,
+        loads-farming,
+        upper-limb-movements,
+        kneeling,
+        food-allergens,
+        plant-allergens,
+        tractor-driving,
+        farm-work,
+      ]
+    main:
+      label: 'maraîcher, maraîchère, maraîchage : expositions principales'
+      tables: [RG-57, RG-65, RG-79, RG-98, RG-102, RA-39, RA-53, RA-57bis, RA-58, RA-59, RA-61]
+  - label: horticulteur
+    synonyms:
+      [
+        horticultrice,
+        horticulture,
+        pépiniériste,
+        pépinière,
+        ouvrier horticole,
+        floriculteur,
+        horticulturist,
+      ]
+    classes:
+      [
+        pesticide-use,
+        insecticide-use,
+        loads-farming,
+        upper-limb-movements,
+        kneeling,
+        plant-allergens,
+        farm-work,
+      ]
+    main:
+      label: 'horticulteur, horticultrice, horticulture, pépiniériste : expositions principales'
+      tables: [RG-57, RG-65, RG-66, RG-98, RG-102, RA-39, RA-44, RA-57bis, RA-58, RA-59, RA-61]
+  - label: paysagiste
+    synonyms:
+      [
+        jardinier,
+        jardinière,
+        espaces verts,
+        ouvrier paysagiste,
+        agent des espaces verts,
+        jardinage,
+        gardener,
+        landscaper,
+      ]
+    classes:
+      [
+        garden-machinery,
+        pesticide-use,
+        insecticide-use,
+        herbicide-use,
+        loads-landscaping,
+        upper-limb-movements,
+        kneeling,
+        plant-allergens,
+        petrol-tools,
+        farm-work,
+      ]
+    links:
+      RA-5bis: toute zone présentant un couvert végétal
+      RA-14: emploi de ciments
+      RA-35: dans les entreprises paysagistes
+      RA-57: tondeuses autoportées
+    main:
+      label: 'paysagiste, jardinier, jardinière, espaces verts : expositions principales'
+      tables:
+        [RG-42, RG-57, RG-65, RG-69, RG-79, RG-102, RA-29, RA-39, RA-46, RA-57bis, RA-58, RA-61]
+  - label: greenkeeper
+    synonyms: [jardinier de golf, entretien de terrains de sport]
+    classes:
+      [
+        garden-machinery,
+        pesticide-use,
+        insecticide-use,
+        tractor-driving,
+        upper-limb-movements,
+        farm-work,
+      ]
+    main:
+      label: 'greenkeeper : expositions principales'
+      tables: [RG-57, RG-102, RA-39, RA-46, RA-57, RA-58, RA-59, RA-61]
+  - label: champignonniste
+    synonyms: [champignonnière, culture de champignons, mushroom grower]
+    classes:
+      [
+        formaldehyde-disinfection,
+        engine-exhaust,
+        pesticide-use,
+        upper-limb-movements,
+        loads-farming,
+        farm-allergens,
+      ]
+    links:
+      RG-66: pollens et spores
+      RG-66bis: manipulation de champignons comestibles
+      RA-2: dans les champignonnières
+      RA-28: [dans les champignonnières, travaux de désinfection]
+      RA-28bis: [dans les champignonnières, opérations de désinfection]
+      RA-34: production du mycélium
+      RA-40: [dans les champignonnières, moteurs à allumage commandé]
+      RA-45:
+        [
+          culture des champignons de couche,
+          "manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits",
+        ]
+    main:
+      label: 'champignonniste, champignonnière : expositions principales'
+      tables: [RG-43, RG-57, RG-66bis, RA-2, RA-28, RA-28bis, RA-39, RA-40, RA-45]
+  - label: riziculteur
+    synonyms: [riziculture, rizière]
+    classes: [pesticide-use, tractor-driving, farm-work]
+    links:
+      RG-19: travaux de drainage, de curage des fossés
+      RA-2: dans les rizières
+      RA-5: travaux de drainage, de curage des fossés
+    main:
+      label: 'riziculteur : expositions principales'
+      tables: [RG-102, RA-2, RA-5, RA-58]
+  - label: bananeraie
+    synonyms: [ouvrier de bananeraie, culture de la banane, planteur de bananes]
+    classes: [pesticide-use, insecticide-use, loads-farming, upper-limb-movements, farm-work]
+    links:
+      RG-19: travaux de culture de la banane
+      RA-5: travaux de culture de la banane
+    main:
+      label: 'bananeraie, ouvrier de bananeraie : expositions principales'
+      tables: [RG-19, RG-102, RA-5, RA-39, RA-57bis, RA-58, RA-59, RA-61]
+  - label: coupeur de canne
+    synonyms: [culture de la canne à sucre, planteur de canne]
+    classes: [pesticide-use, loads-farming, upper-limb-movements, farm-work]
+    links:
+      RG-19: travaux de coupe de cannes à sucre
+      RA-5: travaux de coupe de cannes à sucre
+    main:
+      label: 'coupeur de canne, culture de la canne à sucre : expositions principales'
+      tables: [RG-19, RG-57, RG-98, RA-5, RA-39, RA-57bis]
+  - label: applicateur de produits phytosanitaires
+    synonyms: [applicatrice de produits phytosanitaires]
+    classes: [pesticide-use, insecticide-use, herbicide-use, farm-allergens]
+    links:
+      RG-65: dithiocarbamates
+      RG-66: utilisation de fungicides
+      RA-25: préposés aux traitements phytosanitaires
+      RA-48: produits à usage phytopharmaceutique
+    main:
+      label: 'applicateur de produits phytosanitaires, applicatrice de produits phytosanitaires : expositions principales'
+      tables: [RG-102, RA-58, RA-59, RA-61]
+  - label: agent de silo
+    synonyms: [silo, coopérative agricole, stockage de céréales, magasinier agricole]
+    classes: [grain-dust, pesticide-use, insecticide-use, rodents, loads-storage, forklift-driving]
+    links:
+      RG-26: agent de désinsectisation
+      RA-8: organismes de stockage de produits agricoles
+      RA-23: utilisation comme agent insecticide
+    main:
+      label: 'agent de silo, silo, coopérative agricole : expositions principales'
+      tables: [RG-66, RG-66bis, RG-98, RG-102, RA-45, RA-57bis, RA-58, RA-59, RA-61]
+  - label: semencier
+    synonyms: [traitement des semences, station de semences, enrobage de semences]
+    classes: [pesticide-use, insecticide-use, grain-dust, loads-storage]
+    links:
+      RG-2: phyto-pharmaceutiques contenant du mercure
+      RA-12: traitement, conservation et utilisation de semences
+    main:
+      label: 'semencier, traitement des semences : expositions principales'
+      tables: [RG-66, RG-102, RA-45, RA-58, RA-59, RA-61]
+  - label: éleveur
+    synonyms: [éleveuse, élevage, ouvrier d'élevage, agent d'élevage, livestock farmer]
+    classes:
+      [
+        ruminants,
+        cattle,
+        pigs,
+        birds,
+        animal-care,
+        mammals,
+        animal-allergens,
+        mouldy-hay,
+        treated-crops,
+        loads-farming,
+        tractor-driving,
+        upper-limb-movements,
+        rodents,
+      ]
+    main:
+      label: 'éleveur, éleveuse, élevage : expositions principales'
+      tables: [RG-18, RG-24, RG-53, RG-57, RG-66, RG-98, RA-4, RA-6, RA-39, RA-45, RA-49, RA-57bis]
+  - label: éleveur de bovins
+    synonyms: [vacher, vachère, éleveur laitier, élevage bovin, bouvier, étable, cattle farmer]
+    classes:
+      [
+        ruminants,
+        cattle,
+        animal-care,
+        mammals,
+        animal-allergens,
+        mouldy-hay,
+        treated-crops,
+        loads-farming,
+        tractor-driving,
+        upper-limb-movements,
+        rodents,
+      ]
+    links:
+      RA-26: soins donnés au bétail
+    main:
+      label: 'éleveur de bovins, vacher, vachère : expositions principales'
+      tables:
+        [RG-24, RG-46, RG-53, RG-57, RG-66bis, RG-98, RA-6, RA-15, RA-39, RA-45, RA-49, RA-57bis]
+  - label: berger
+    synonyms: [bergère, éleveur de moutons, éleveur ovin, élevage ovin, bergerie, shepherd]
+    classes:
+      [
+        ruminants,
+        animal-care,
+        mammals,
+        animal-allergens,
+        mouldy-hay,
+        treated-crops,
+        loads-farming,
+        upper-limb-movements,
+      ]
+    links:
+      RG-88: élevages d'ovins
+      RA-51: élevages d'ovins
+      RA-52: élevages d'ovins
+    main:
+      label: 'berger, bergère, éleveur de moutons : expositions principales'
+      tables: [RG-24, RG-53, RG-57, RG-66, RG-98, RA-6, RA-39, RA-45, RA-49, RA-57bis]
+  - label: chevrier
+    synonyms: [chevrière, éleveur de chèvres, élevage caprin, goat farmer]
+    classes:
+      [
+        ruminants,
+        animal-care,
+        mammals,
+        animal-allergens,
+        mouldy-hay,
+        loads-farming,
+        upper-limb-movements,
+      ]
+    main:
+      label: 'chevrier, chevrière : expositions principales'
+      tables: [RG-24, RG-53, RG-57, RG-66, RG-98, RA-6, RA-39, RA-45, RA-49, RA-57bis]
+  - label: tondeur de moutons
+    synonyms: [tonte des moutons, sheep shearer]
+    classes: [ruminants, animal-allergens, mammals, upper-limb-movements, kneeling]
+    links:
+      RG-88: élevages d'ovins
+      RA-51: élevages d'ovins
+    main:
+      label: 'tondeur de moutons : expositions principales'
+      tables: [RG-24, RG-53, RG-57, RA-6, RA-39, RA-49]
+  - label: porcher
+    synonyms: [porchère, éleveur de porcs, porcherie, élevage porcin, pig farmer]
+    classes:
+      [
+        pigs,
+        animal-care,
+        mammals,
+        animal-allergens,
+        grain-dust,
+        disinfectants,
+        loads-farming,
+        upper-limb-movements,
+      ]
+    main:
+      label: 'porcher, porchère, éleveur de porcs, porcherie : expositions principales'
+      tables: [RG-57, RG-66, RG-88, RG-92, RG-98, RA-39, RA-45, RA-51, RA-55, RA-57bis]
+  - label: aviculteur
+    synonyms:
+      [
+        avicultrice,
+        éleveur de volailles,
+        aviculture,
+        élevage avicole,
+        poulailler,
+        ramasseur de volailles,
+        gaveur,
+        éleveur de canards,
+        poultry farmer,
+      ]
+    classes:
+      [
+        birds,
+        animal-allergens,
+        animal-care,
+        formaldehyde-disinfection,
+        disinfectants,
+        loads-farming,
+        upper-limb-movements,
+      ]
+    links:
+      RG-88: de porcins, de volailles
+      RA-51: de porcins, de volailles
+    main:
+      label: 'aviculteur, avicultrice, éleveur de volailles : expositions principales'
+      tables: [RG-57, RG-66, RG-66bis, RG-87, RG-98, RA-39, RA-45, RA-52, RA-57bis]
+  - label: accouveur
+    synonyms: [couvoir, sexeur]
+    classes: [birds, animal-allergens, formaldehyde-disinfection, hand-movements]
+    main:
+      label: 'accouveur : expositions principales'
+      tables: [RG-43, RG-66, RG-87, RA-28, RA-45, RA-52]
+  - label: éleveur d'oiseaux
+    synonyms: [oiselier, oisellerie, colombophile, éleveur de pigeons, fauconnier]
+    classes: [birds, animal-allergens]
+  - label: cuniculteur
+    synonyms: [éleveur de lapins, cuniculture, éleveur de visons]
+    classes: [animal-allergens, animal-care, mammals]
+    links:
+      RG-68: léporidés, de petits rongeurs et d'animaux à fourrure
+      RA-7: léporidés, de petits rongeurs et d'animaux à fourrure
+    main:
+      label: 'cuniculteur, éleveur de lapins : expositions principales'
+      tables: [RG-66, RG-68, RG-86, RA-7, RA-45, RA-50]
+  - label: éleveur de gibier
+    synonyms: [faisanderie]
+    classes: [animal-allergens, animal-care, birds]
+    links:
+      RG-68: travaux d'élevage
+      RG-88: de volailles ou de gibiers
+      RA-7: travaux d'élevage
+      RA-51: de volailles ou de gibier
+    main:
+      label: 'éleveur de gibier : expositions principales'
+      tables: [RG-68, RG-87, RG-88, RA-7, RA-51, RA-52]
+  - label: apiculteur
+    synonyms: [apicultrice, apiculture, beekeeper]
+    classes: [animal-allergens, loads-farming, farm-work]
+  - label: éleveur d'insectes
+    synonyms: [sériciculteur, magnanerie]
+    classes: [farm-allergens]
+    links:
+      RG-66: arthropodes et de leurs larves
+      RG-66bis: les arthropodes
+  - label: inséminateur
+    synonyms: [inséminatrice, insémination, technicien d'élevage]
+    classes: [ruminants, cattle, animal-care, mammals, animal-allergens, upper-limb-movements]
+    links:
+      RG-92: travaux exposant au contact de porcs
+      RA-55: entreprises d'insémination
+    main:
+      label: 'inséminateur, inséminatrice : expositions principales'
+      tables: [RG-24, RG-53, RG-57, RA-6, RA-39, RA-49]
+  - label: contrôleur laitier
+    synonyms: [peseur laitier, contrôle laitier]
+    classes: [ruminants, cattle, animal-allergens]
+    links:
+      RA-34: laiteries et laboratoires de contrôle
+    main:
+      label: 'contrôleur laitier : expositions principales'
+      tables: [RG-24, RG-53, RA-6, RA-49]
+  - label: palefrenier
+    synonyms:
+      [
+        palefrenière,
+        centre équestre,
+        lad,
+        écurie,
+        haras,
+        éleveur de chevaux,
+        moniteur d'équitation,
+        monitrice d'équitation,
+        stable hand,
+      ]
+    classes:
+      [animal-care, mammals, animal-allergens, mouldy-hay, loads-farming, upper-limb-movements]
+    main:
+      label: 'palefrenier, palefrenière, centre équestre : expositions principales'
+      tables: [RG-57, RG-66, RG-66bis, RG-98, RA-39, RA-45, RA-57bis]
+  - label: jockey
+    synonyms: [driver de trot, lad-driver, entraîneur de chevaux, cavalier d'entraînement]
+    classes: [animal-care, animal-allergens, mouldy-hay, upper-limb-movements]
+    links:
+      RA-57: conduite des sulkys de courses et d'entraînement de trot
+    main:
+      label: 'jockey, driver de trot : expositions principales'
+      tables: [RG-57, RG-66, RA-39, RA-45, RA-57]
+  - label: maréchal-ferrant
+    synonyms: [maréchalerie, pareur de sabots, farrier]
+    classes: [hammering, upper-limb-movements, kneeling, animal-allergens, animal-care]
+    links:
+      RG-42: le martelage
+      RA-46: le martelage
+      RA-57bis: entreprises artisanales rurales
+    main:
+      label: 'maréchal-ferrant, maréchalerie : expositions principales'
+      tables: [RG-57, RG-69, RG-79, RA-29, RA-39, RA-53, RA-57bis]
+  - label: vétérinaire
+    synonyms: [véto, clinique vétérinaire, veterinarian]
+    classes:
+      [
+        animal-care,
+        ruminants,
+        cattle,
+        pigs,
+        birds,
+        rabies-suspect-animals,
+        animal-allergens,
+        antibiotics,
+        latex-gloves,
+        industrial-radiation,
+        pesticide-use,
+        upper-limb-movements,
+      ]
+    links:
+      RG-40: [soins vétérinaires, porteurs de bacilles bovins]
+      RG-46: travaux de soins et de toilettage
+      RA-15: contact de mammifères d'élevage
+      RA-26: soins donnés au bétail
+    main:
+      label: 'vétérinaire, véto : expositions principales'
+      tables: [RG-19, RG-24, RG-53, RG-56, RG-66, RG-86, RA-5, RA-6, RA-30, RA-45, RA-49, RA-50]
+  - label: auxiliaire vétérinaire
+    synonyms: [ASV, assistante vétérinaire, assistant vétérinaire]
+    classes:
+      [
+        animal-care,
+        rabies-suspect-animals,
+        animal-allergens,
+        antibiotics,
+        latex-gloves,
+        disinfectants,
+        industrial-radiation,
+      ]
+    links:
+      RG-46: travaux de soins et de toilettage
+      RA-15: garderies d'animaux
+    main:
+      label: 'auxiliaire vétérinaire, ASV, assistante vétérinaire : expositions principales'
+      tables: [RG-46, RG-65, RG-66, RG-86, RA-15, RA-44, RA-45, RA-50]
+  - label: laboratoire vétérinaire
+    synonyms: [laboratoire d'analyses vétérinaires]
+    classes: [microbiology-laboratory, formaldehyde-fixation]
+    links:
+      RG-18: cadavres de ces animaux
+      RG-24: [laboratoires vétérinaires, laboratoires servant au diagnostic de la brucellose]
+      RG-56: laboratoire de diagnostic de la rage
+      RG-68: contact des léporidés et des petits rongeurs
+      RG-86: de laboratoire exposant à l'inoculation de germes
+      RG-87: travaux de laboratoire
+      RG-88: laboratoires vétérinaires
+      RG-92: travaux de laboratoire
+      RA-4: cadavres de ces animaux
+      RA-6: [laboratoires vétérinaires, laboratoires servant au diagnostic de la brucellose]
+      RA-7: contact des léporidés et des petits rongeurs
+      RA-28bis: travaux dans les laboratoires
+      RA-30: suspects de rage ou avec leurs dépouilles
+      RA-50: de laboratoire exposant à l'inoculation de germes
+      RA-51: laboratoires vétérinaires
+      RA-52: travaux de laboratoire
+      RA-55: travaux de laboratoire
+    main:
+      label: 'laboratoire vétérinaire : expositions principales'
+      tables: [RG-24, RG-53, RG-87, RG-88, RG-92, RA-6, RA-49, RA-51, RA-52, RA-55]
+  - label: toiletteur
+    synonyms: [toiletteuse, toilettage, toiletteur canin, pet groomer]
+    classes: [animal-allergens, animal-care, upper-limb-movements]
+    links:
+      RG-46: travaux de soins et de toilettage
+      RG-65: ammonium quaternaires
+      RA-15: animaleries, garderies d'animaux
+    main:
+      label: 'toiletteur, toiletteuse, toilettage : expositions principales'
+      tables: [RG-46, RG-57, RG-66, RG-86, RA-15, RA-39, RA-45, RA-50]
+  - label: soigneur animalier
+    synonyms: [soigneuse animalière, zoo, parc zoologique, parc animalier, zookeeper]
+    classes:
+      [
+        animal-care,
+        mammals,
+        birds,
+        animal-allergens,
+        mouldy-hay,
+        cattle,
+        rabies-suspect-animals,
+        upper-limb-movements,
+      ]
+    links:
+      RG-88: travaux exécutés dans les parcs zoologiques
+      RA-51: travaux exécutés dans les parcs zoologiques
+    main:
+      label: 'soigneur animalier, soigneuse animalière, zoo : expositions principales'
+      tables: [RG-19, RG-46, RG-66, RG-86, RG-87, RG-88, RA-5, RA-15, RA-45, RA-50, RA-51, RA-52]
+  - label: animalerie
+    synonyms: [vendeur en animalerie, vendeuse en animalerie, pet shop]
+    classes: [animal-care, mammals, birds, animal-allergens, rodents]
+    links:
+      RG-40: entretien des piscines et aquarium
+      RG-68: vente de léporidés, de petits rongeurs
+      RA-7: vente de léporidés, de petits rongeurs
+    main:
+      label: 'animalerie : expositions principales'
+      tables: [RG-46, RG-66, RG-86, RG-87, RA-15, RA-45, RA-50, RA-52]
+  - label: animalier de laboratoire
+    synonyms: [animalière de laboratoire, zootechnicien]
+    classes: [animal-care, animal-allergens, rodents, disinfectants]
+    links:
+      RG-46: laboratoires où sont utilisés des animaux d'expérience
+      RG-68: contact des léporidés et des petits rongeurs
+      RA-7: contact des léporidés et des petits rongeurs
+      RA-15: animaleries
+      RA-45:
+        [
+          élevage des petits animaux de laboratoire,
+          "manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits",
+        ]
+    main:
+      label: 'animalier de laboratoire : expositions principales'
+      tables: [RG-46, RG-66, RG-66bis, RA-15, RA-45]
+  - label: chenil
+    synonyms:
+      [
+        refuge animalier,
+        fourrière animale,
+        éleveur de chiens,
+        éducateur canin,
+        maître-chien,
+        kennel,
+      ]
+    classes: [animal-care, mammals, animal-allergens, rabies-suspect-animals]
+  - label: bûcheron
+    synonyms: [bûcheronne, bûcheronnage, abattage d'arbres, exploitation forestière, lumberjack]
+    classes:
+      [chainsaws, forests, wood-dust, loads-farming, upper-limb-movements, petrol-tools, farm-work]
+    links:
+      RG-65: frullania
+    main:
+      label: 'bûcheron, bûcheronne, bûcheronnage : expositions principales'
+      tables:
+        [RG-19, RG-42, RG-47, RG-57, RG-69, RG-98, RA-5bis, RA-29, RA-36, RA-39, RA-46, RA-57bis]
+  - label: ouvrier forestier
+    synonyms:
+      [sylviculteur, sylviculture, sylvicultrice, ouvrier sylvicole, forestier, forestry worker]
+    classes:
+      [
+        chainsaws,
+        garden-machinery,
+        forests,
+        wood-dust,
+        loads-farming,
+        upper-limb-movements,
+        petrol-tools,
+        farm-work,
+      ]
+    links:
+      RG-65: frullania
+    main:
+      label: 'ouvrier forestier, sylviculteur, sylviculture : expositions principales'
+      tables: [RG-19, RG-42, RG-57, RG-69, RG-98, RA-5bis, RA-29, RA-39, RA-46, RA-56, RA-57bis]
+  - label: élagueur
+    synonyms: [élagueuse, élagage, arboriste grimpeur, tree surgeon]
+    classes:
+      [
+        chainsaws,
+        forests,
+        wood-dust,
+        loads-landscaping,
+        upper-limb-movements,
+        petrol-tools,
+        farm-work,
+      ]
+    main:
+      label: 'élagueur, élagueuse, élagage : expositions principales'
+      tables: [RG-42, RG-47, RG-57, RG-69, RA-5bis, RA-29, RA-36, RA-39, RA-46, RA-57bis]
+  - label: débardeur
+    synonyms: [débardage, conducteur d'engins forestiers, conducteur d'abatteuse]
+    classes: [forests, noise-farm-machinery, lubricants]
+    links:
+      RG-42: ébranchage mécanique des arbres
+      RG-97: tracteur agricole ou forestier
+      RA-57: tracteurs ou engins forestiers
+    main:
+      label: 'débardeur, débardage : expositions principales'
+      tables: [RG-42, RG-97, RA-46, RA-57]
+  - label: garde forestier
+    synonyms: [agent forestier, technicien forestier, ONF, forest ranger]
+    classes: [forests, wild-game, rabies-suspect-animals]
+  - label: garde-chasse
+    synonyms: [piégeur, piégeage, gamekeeper]
+    classes: [forests, wild-game, rabies-suspect-animals]
+    links:
+      RG-19: [destruction des rongeurs, 'forêt, bois, bocage, steppe ou lande']
+      RG-88: travaux de gardes-chasse
+      RA-5: de piégeage, de garde-chasse
+      RA-51: travaux de garde-chasse
+  - label: garde-pêche
+    synonyms: [pêcheur en eau douce, guide de pêche]
+    classes: [aquatic-environments]
+    links:
+      RG-19: activités nautiques, halieutiques, subaquatiques
+      RA-5: de garde-pêche, de pêche professionnelle en eau douce
+    main:
+      label: 'garde-pêche : expositions principales'
+      tables: [RG-19, RA-5]
+  - label: agent de rivière
+    synonyms: [technicien de rivière, éclusier, éclusière, faucardage, entretien des cours d'eau]
+    classes: [garden-machinery]
+    links:
+      RG-19: entretien des cours d'eau, canaux, marais, étangs et lacs
+      RA-5: entretien des cours d'eau, canaux, marais, étangs et lacs
+    main:
+      label: 'agent de rivière : expositions principales'
+      tables: [RG-19, RA-5]
+  - label: pisciculteur
+    synonyms: [piscicultrice, pisciculture, aquaculteur, aquaculture, fish farmer]
+    classes:
+      [
+        aquatic-environments,
+        loads-aquaculture,
+        seafood-allergens,
+        formaldehyde-disinfection,
+        upper-limb-movements,
+      ]
+    links:
+      RG-19: travaux piscicoles de production et d'élevage
+      RG-88: pêcheries
+      RA-5: travaux de pisciculture
+      RA-51: pêcheries
+    main:
+      label: 'pisciculteur, piscicultrice, pisciculture : expositions principales'
+      tables: [RG-19, RG-40, RG-57, RA-5, RA-16, RA-39, RA-57bis]
+  - label: ostréiculteur
+    synonyms:
+      [
+        ostréicultrice,
+        conchyliculteur,
+        conchyliculture,
+        ostréiculture,
+        mytiliculteur,
+        oyster farmer,
+      ]
+    classes: [aquatic-environments, loads-aquaculture, seafood-allergens, upper-limb-movements]
+    main:
+      label: 'ostréiculteur, ostréicultrice, conchyliculteur : expositions principales'
+      tables: [RG-57, RA-39, RA-57bis]
+  - label: marin-pêcheur
+    synonyms: [pêcheur, pêche, chalutier, fisherman]
+    classes: [seafood-allergens, boats-and-ports, noise-engines, upper-limb-movements]
+    links:
+      RG-88: pêcheries
+      RA-51: pêcheries
+    main:
+      label: 'marin-pêcheur, pêcheur : expositions principales'
+      tables: [RG-42, RG-57, RG-88, RA-39, RA-46, RA-51]
+  - label: goémonier
+    synonyms: [algoculteur, récolte d'algues]
+    classes: [farm-allergens]
+    links:
+      RG-66bis: l'utilisation des algues et alginates

@@ -1,0 +1,586 @@
+# Health, laboratories, social care and funeral services.
+
+entries:
+  - label: soignant
+    synonyms:
+      [soignante, personnel soignant, professionnel de santé, paramédical, healthcare worker]
+    classes:
+      [
+        care-staff,
+        infectious-patient-care,
+        loads-patients,
+        upper-limb-movements,
+        latex-gloves,
+        disinfectants,
+        antibiotics,
+        chlorpromazine-treatment,
+      ]
+    main:
+      label: 'soignant, soignante, personnel soignant : expositions principales'
+      tables: [RG-45, RG-57, RG-76, RG-95, RG-98, RG-100, RA-33, RA-39, RA-44, RA-60]
+  - label: hôpital
+    synonyms:
+      [
+        clinique,
+        milieu hospitalier,
+        hôpitaux,
+        CHU,
+        centre hospitalier,
+        établissement de santé,
+        personnel hospitalier,
+        hospital,
+      ]
+    classes:
+      [
+        care-staff,
+        infectious-patient-care,
+        loads-patients,
+        loads-stretchers,
+        upper-limb-movements,
+        latex-gloves,
+        disinfectants,
+        antibiotics,
+        chlorpromazine-treatment,
+        medical-radiation,
+        formaldehyde-disinfection,
+      ]
+    links:
+      RG-89: salles d'opération et d'accouchement
+    main:
+      label: 'hôpital, clinique, milieu hospitalier : expositions principales'
+      tables: [RG-40, RG-45, RG-57, RG-76, RG-98, RG-100, RA-33, RA-39, RA-60]
+  - label: Ehpad
+    synonyms: [maison de retraite, gériatrie, USLD, MARPA, nursing home]
+    classes: [loads-patients, upper-limb-movements, latex-gloves, disinfectants]
+    links:
+      RG-40: personnel de soins et assimilé
+      RG-45:
+        ["actes de soins, d'hygiène, d'entretien", "de soins, d'hospitalisation, d'hébergement"]
+      RG-76: hébergement pour personnes âgées dépendantes
+      RG-80: personnel de soins et assimilé
+      RG-100: hébergement pour personnes âgées dépendantes
+      RA-33: travaux exposant aux produits biologiques d'origine humaine
+      RA-60: hébergement et de services pour personnes âgées dépendantes
+    main:
+      label: 'Ehpad, maison de retraite : expositions principales'
+      tables: [RG-45, RG-57, RG-76, RG-98, RG-100, RA-33, RA-39, RA-60]
+  - label: hospitalisation à domicile
+    synonyms: [HAD]
+    classes: [care-staff, loads-patients, upper-limb-movements, latex-gloves, disinfectants]
+    main:
+      label: 'hospitalisation à domicile, HAD : expositions principales'
+      tables: [RG-45, RG-57, RG-76, RG-98, RG-100, RA-33, RA-39, RA-60]
+  - label: soins à domicile
+    synonyms: [SSIAD, infirmier à domicile, infirmière à domicile]
+    classes:
+      [
+        outpatient-care-staff,
+        loads-patients,
+        upper-limb-movements,
+        latex-gloves,
+        disinfectants,
+        antibiotics,
+        home-care-services,
+      ]
+    main:
+      label: 'soins à domicile, SSIAD : expositions principales'
+      tables: [RG-45, RG-57, RG-98, RG-100, RA-33, RA-39, RA-60]
+  - label: infirmier
+    synonyms: [infirmière, IDE, infirmier diplômé d'État, étudiant infirmier, puéricultrice, nurse]
+    classes:
+      [
+        care-staff,
+        infectious-patient-care,
+        loads-patients,
+        upper-limb-movements,
+        latex-gloves,
+        disinfectants,
+        antibiotics,
+        chlorpromazine-treatment,
+      ]
+    main:
+      label: 'infirmier, infirmière, IDE : expositions principales'
+      tables: [RG-45, RG-57, RG-76, RG-95, RG-98, RG-100, RA-33, RA-39, RA-44, RA-60]
+  - label: aide-soignant
+    synonyms: [aide-soignante, care assistant, nursing assistant]
+    classes: [care-staff, loads-patients, upper-limb-movements, latex-gloves, disinfectants]
+    links:
+      RG-54: contact de malades atteints de poliomyélite
+      RG-55: élimination des selles contaminantes
+      RA-38: contact de malades atteints de poliomyélite
+    main:
+      label: 'aide-soignant, aide-soignante : expositions principales'
+      tables: [RG-45, RG-57, RG-76, RG-95, RG-98, RG-100, RA-33, RA-39, RA-44, RA-60]
+  - label: agent de service hospitalier
+    synonyms:
+      [
+        ASH,
+        agente de service hospitalier,
+        ASHQ,
+        agent hospitalier,
+        agent de bionettoyage,
+        bionettoyage,
+        hospital cleaner,
+      ]
+    classes:
+      [
+        care-service-staff,
+        hospital-linen,
+        upper-limb-movements,
+        kneeling,
+        cleaning-products,
+        disinfectants,
+        latex-gloves,
+      ]
+    main:
+      label: 'agent de service hospitalier, ASH, agente de service hospitalier : expositions principales'
+      tables: [RG-45, RG-57, RG-65, RG-66, RG-76, RG-100, RA-33, RA-39, RA-44, RA-45, RA-60]
+  - label: brancardier
+    synonyms: [brancardière, brancardage, hospital porter]
+    classes: [care-staff, loads-stretchers, upper-limb-movements]
+    main:
+      label: 'brancardier, brancardière : expositions principales'
+      tables: [RG-45, RG-57, RG-76, RG-98, RG-100, RA-33, RA-39, RA-60]
+  - label: ambulancier
+    synonyms:
+      [
+        ambulancière,
+        ambulance,
+        auxiliaire ambulancier,
+        transport sanitaire,
+        chauffeur VSL,
+        paramedic,
+      ]
+    classes:
+      [emergency-services, loads-stretchers, upper-limb-movements, disinfectants, latex-gloves]
+    links:
+      RG-40: personnel de soins et assimilé
+      RG-76: personnel de soins et assimilé
+      RG-100: transport et d'accompagnement des malades
+      RA-33: travaux exposant aux produits biologiques d'origine humaine
+    main:
+      label: 'ambulancier, ambulancière : expositions principales'
+      tables: [RG-45, RG-57, RG-98, RG-100, RA-33, RA-39]
+  - label: médecin
+    synonyms:
+      [
+        docteur,
+        médecin généraliste,
+        praticien hospitalier,
+        interne en médecine,
+        pédiatre,
+        pneumologue,
+        infectiologue,
+        physician,
+        doctor,
+      ]
+    classes: [care-staff, infectious-patient-care, latex-gloves]
+    main:
+      label: 'médecin, docteur : expositions principales'
+      tables: [RG-40, RG-45, RG-76, RG-100, RA-33, RA-60]
+  - label: urgentiste
+    synonyms: [urgences, SAMU, SMUR, réanimation, réanimateur]
+    classes: [care-staff, loads-patients, latex-gloves, disinfectants]
+    main:
+      label: 'urgentiste, urgences : expositions principales'
+      tables: [RG-40, RG-45, RG-76, RG-100, RA-33, RA-60]
+  - label: chirurgien
+    synonyms: [chirurgienne, chirurgie, surgeon]
+    classes: [care-staff, latex-gloves, disinfectants, medical-radiation, hand-movements]
+    links:
+      RG-82: chirurgie orthopédique
+      RG-89: salles d'opération
+    main:
+      label: 'chirurgien, chirurgienne : expositions principales'
+      tables: [RG-6, RG-45, RG-76, RG-95, RG-100, RA-20, RA-33, RA-44, RA-60]
+  - label: bloc opératoire
+    synonyms: [IBODE, infirmier de bloc, infirmière de bloc, instrumentiste, operating theatre]
+    classes:
+      [
+        care-staff,
+        latex-gloves,
+        disinfectants,
+        medical-radiation,
+        loads-patients,
+        upper-limb-movements,
+      ]
+    links:
+      RG-82: chirurgie orthopédique
+      RG-89: salles d'opération
+    main:
+      label: 'bloc opératoire, IBODE, infirmier de bloc : expositions principales'
+      tables: [RG-6, RG-45, RG-57, RG-76, RG-89, RG-95, RA-20, RA-33, RA-39, RA-44]
+  - label: anesthésiste
+    synonyms: [IADE, infirmier anesthésiste, infirmière anesthésiste, anaesthetist]
+    classes: [care-staff, latex-gloves, disinfectants]
+    links:
+      RG-89: activités exposant à l'halothane
+    main:
+      label: 'anesthésiste, IADE : expositions principales'
+      tables: [RG-45, RG-76, RG-89, RG-95, RG-100, RA-33, RA-44, RA-60]
+  - label: sage-femme
+    synonyms: [maternité, maïeuticien, obstétricien, midwife]
+    classes: [care-staff, latex-gloves, disinfectants, loads-patients, upper-limb-movements]
+    links:
+      RG-89: salles d'opération et d'accouchement
+    main:
+      label: 'sage-femme, maternité : expositions principales'
+      tables: [RG-45, RG-57, RG-76, RG-95, RG-98, RG-100, RA-33, RA-39, RA-44, RA-60]
+  - label: psychiatrie
+    synonyms: [infirmier psychiatrique, infirmière psychiatrique]
+    classes: [care-staff, chlorpromazine-treatment, loads-patients]
+    main:
+      label: 'psychiatrie, infirmier psychiatrique : expositions principales'
+      tables: [RG-38, RG-45, RG-76, RG-100, RA-33, RA-60]
+  - label: dialyse
+    synonyms: [hémodialyse]
+    classes: [care-staff, latex-gloves, disinfectants, formaldehyde-disinfection, loads-patients]
+    main:
+      label: 'dialyse, hémodialyse : expositions principales'
+      tables: [RG-45, RG-76, RG-100, RA-33, RA-60]
+  - label: endoscopie
+    synonyms: [désinfection des endoscopes]
+    classes: [care-staff, latex-gloves, farm-allergens]
+    links:
+      RG-65: glutaraldéhyde
+      RG-66: glutaraldéhyde
+    main:
+      label: 'endoscopie : expositions principales'
+      tables: [RG-45, RG-65, RG-66, RG-76, RA-33, RA-44, RA-45]
+  - label: agent de stérilisation
+    synonyms: [stérilisation, agente de stérilisation]
+    classes:
+      [
+        care-service-staff,
+        hospital-linen,
+        disinfectants,
+        latex-gloves,
+        formaldehyde-disinfection,
+        upper-limb-movements,
+      ]
+    links:
+      RG-63: emploi des enzymes
+      RG-66:
+        [
+          "oxyde d'éthylène, notamment lors de la stérilisation",
+          travaux de désinfection et de stérilisation,
+        ]
+    main:
+      label: 'agent de stérilisation, stérilisation : expositions principales'
+      tables: [RG-45, RG-57, RG-65, RG-66, RG-76, RA-33, RA-39, RA-44, RA-45]
+  - label: kinésithérapeute
+    synonyms: [kiné, masseur-kinésithérapeute, kinésithérapie, physiotherapist]
+    classes: [allied-health-staff, loads-patients, upper-limb-movements]
+    links:
+      RG-45: actes de soins
+      RG-46: les établissements de rééducation
+    main:
+      label: 'kinésithérapeute, kiné, masseur-kinésithérapeute : expositions principales'
+      tables: [RG-57, RG-76, RG-98, RG-100, RA-39, RA-60]
+  - label: ergothérapeute
+    synonyms: [psychomotricien, psychomotricienne, occupational therapist]
+    classes: [allied-health-staff, loads-patients]
+  - label: orthophoniste
+    synonyms: [diététicien, diététicienne, psychologue hospitalier, cadre de santé]
+    classes: [allied-health-staff]
+  - label: ostéopathe
+    synonyms: [chiropracteur, masseur, masseuse, massage, osteopath]
+    classes: [upper-limb-movements]
+  - label: pédicure-podologue
+    synonyms: [podologue, podiatrist]
+    classes:
+      [outpatient-care-staff, latex-gloves, disinfectants, methyl-methacrylate, repeated-gripping]
+    main:
+      label: 'pédicure-podologue, podologue : expositions principales'
+      tables: [RG-45, RG-57, RG-65, RA-33, RA-39, RA-44]
+  - label: ophtalmologiste
+    synonyms: [orthoptiste, ophtalmologue, ophtalmologie]
+    classes: [allied-health-staff]
+    main:
+      label: 'ophtalmologiste, orthoptiste : expositions principales'
+      tables: [RG-80]
+  - label: opticien
+    synonyms: [opticienne, lunetier, optician]
+    classes: [hand-movements]
+  - label: audioprothésiste
+    synonyms: [oculariste]
+    classes: [methyl-methacrylate]
+  - label: orthoprothésiste
+    synonyms: [podo-orthésiste, orthésiste]
+    classes:
+      [
+        methyl-methacrylate,
+        epoxy-resins,
+        polyurethane-foams,
+        solvent-coatings,
+        hexane-adhesives,
+        sanders,
+        repeated-gripping,
+      ]
+    main:
+      label: 'orthoprothésiste : expositions principales'
+      tables: [RG-57, RG-62, RG-82, RA-39, RA-43]
+  - label: dentiste
+    synonyms: [chirurgien-dentiste, cabinet dentaire, orthodontiste, stomatologue, dentist]
+    classes:
+      [
+        outpatient-care-staff,
+        latex-gloves,
+        disinfectants,
+        methyl-methacrylate,
+        upper-limb-movements,
+      ]
+    links:
+      RG-2: manipulation du mercure, de ses amalgames
+      RG-6: cabinets dentaires
+      RA-12: manipulation du mercure, de ses amalgames
+      RA-20: travaux effectués dans les services médicaux
+    main:
+      label: 'dentiste, chirurgien-dentiste, cabinet dentaire : expositions principales'
+      tables: [RG-6, RG-45, RG-57, RG-65, RG-82, RG-95, RA-20, RA-33, RA-39, RA-44]
+  - label: assistante dentaire
+    synonyms: [assistant dentaire, aide dentaire, dental assistant]
+    classes:
+      [outpatient-care-staff, latex-gloves, disinfectants, methyl-methacrylate, hand-movements]
+    links:
+      RG-2: manipulation du mercure, de ses amalgames
+      RG-6: cabinets dentaires
+      RA-12: manipulation du mercure, de ses amalgames
+    main:
+      label: 'assistante dentaire, assistant dentaire : expositions principales'
+      tables: [RG-45, RG-57, RG-65, RG-66, RG-82, RG-95, RA-33, RA-39, RA-44, RA-45]
+  - label: prothésiste dentaire
+    synonyms: [laboratoire dentaire, dental technician]
+    classes:
+      [methyl-methacrylate, cobalt-handling, beryllium-alloys, hand-movements, elbow-pressure]
+    links:
+      RG-25: confection de prothèses dentaires
+      RG-69: travaux de meulage et de polissage
+      RG-70bis: transformations des super-alliages à base cobalt
+    main:
+      label: 'prothésiste dentaire, laboratoire dentaire : expositions principales'
+      tables: [RG-25, RG-33, RG-57, RG-65, RG-70, RG-82, RA-39, RA-44]
+  - label: manipulateur radio
+    synonyms:
+      [manipulatrice radio, manipulateur en électroradiologie, manip radio, MERM, radiographer]
+    classes: [medical-radiation, care-staff, loads-patients, upper-limb-movements]
+    main:
+      label: 'manipulateur radio, manipulatrice radio : expositions principales'
+      tables: [RG-6, RG-57, RG-98, RA-20, RA-39]
+  - label: radiologue
+    synonyms:
+      [
+        radiologie,
+        imagerie médicale,
+        radiothérapie,
+        médecine nucléaire,
+        cardiologue interventionnel,
+        radiologist,
+      ]
+    classes: [medical-radiation, care-staff]
+    main:
+      label: 'radiologue, radiologie : expositions principales'
+      tables: [RG-6, RA-20]
+  - label: pharmacien
+    synonyms:
+      [
+        pharmacienne,
+        pharmacie,
+        préparateur en pharmacie,
+        préparatrice en pharmacie,
+        officine,
+        pharmacist,
+      ]
+    classes: [antibiotics]
+    links:
+      RG-66: de médicaments et de leurs précurseurs
+      RG-100: pharmacies d'officine
+    main:
+      label: 'pharmacien, pharmacienne, pharmacie : expositions principales'
+      tables: [RG-41, RG-66, RG-100, RA-45]
+  - label: technicien de laboratoire
+    synonyms: [technicienne de laboratoire, laborantin, laborantine, laboratory technician]
+    classes:
+      [
+        medical-laboratory,
+        microbiology-laboratory,
+        laboratory-solvents,
+        formaldehyde-fixation,
+        latex-gloves,
+        hand-movements,
+      ]
+    links:
+      RG-4: réactif de laboratoire
+      RG-96: le personnel de laboratoire
+      RA-19: réactif de laboratoire
+      RA-28bis: travaux dans les laboratoires
+    main:
+      label: 'technicien de laboratoire, technicienne de laboratoire, laborantin, laborantine : expositions principales'
+      tables: [RG-40, RG-43, RG-45, RG-57, RG-76, RG-84, RA-28, RA-33, RA-39, RA-48]
+  - label: laboratoire d'analyses médicales
+    synonyms: [biologiste médical, biologie médicale]
+    classes: [medical-laboratory, microbiology-laboratory, latex-gloves]
+    main:
+      label: "laboratoire d'analyses médicales, biologiste médical : expositions principales"
+      tables: [RG-40, RG-45, RG-55, RG-76, RG-100, RA-33]
+  - label: microbiologiste
+    synonyms: [bactériologiste, virologue, parasitologue, microbiologie]
+    classes: [medical-laboratory, microbiology-laboratory]
+    links:
+      RG-56: laboratoire de diagnostic de la rage
+      RG-96: le personnel de laboratoire
+    main:
+      label: 'microbiologiste, bactériologiste : expositions principales'
+      tables: [RG-19, RG-40, RG-45, RG-55, RG-76, RA-33]
+  - label: préleveur
+    synonyms: [préleveuse, prise de sang, transfusion sanguine, phlebotomist]
+    classes: [medical-laboratory, latex-gloves]
+    main:
+      label: 'préleveur, préleveuse : expositions principales'
+      tables: [RG-45, RA-33]
+  - label: coursier de laboratoire
+    synonyms: [transport de prélèvements]
+    links:
+      RG-55: transport avec manipulation de produits pathologiques
+  - label: anatomopathologiste
+    synonyms: [anapath, anatomie pathologique, histologie, cytotechnicien, pathologist]
+    classes: [formaldehyde-fixation, medical-laboratory, laboratory-solvents]
+    links:
+      RG-4bis: emplois divers du benzène, du toluène et des xylènes
+      RG-82: histologie osseuse
+      RA-28bis: travaux dans les laboratoires
+    main:
+      label: 'anatomopathologiste, anapath : expositions principales'
+      tables: [RG-43, RG-43bis, RG-45, RA-28, RA-28bis, RA-33]
+  - label: chercheur en biologie
+    synonyms:
+      [
+        laboratoire de recherche,
+        chercheuse en biologie,
+        biologie moléculaire,
+        biologie cellulaire,
+        génie génétique,
+      ]
+    classes: [laboratory-solvents, formaldehyde-fixation, latex-gloves, enzymes, hand-movements]
+    links:
+      RG-6: recherches ou mesures sur les substances radioactives
+      RG-85: laboratoires de génie génétique, de biologie cellulaire
+      RA-20: dans les laboratoires
+      RA-28bis: dans les laboratoires
+    main:
+      label: 'chercheur en biologie, laboratoire de recherche : expositions principales'
+      tables: [RG-6, RG-43, RG-84, RG-85, RA-20, RA-28, RA-48]
+  - label: secrétaire médicale
+    synonyms:
+      [secrétaire médical, assistante médicale, agent administratif hospitalier, medical secretary]
+    classes: [hand-movements, elbow-pressure]
+    links:
+      RG-100: d'entretien, administratif ou de services sociaux
+      RA-60: le personnel administratif
+  - label: service de santé au travail
+    synonyms: [médecin du travail, infirmier de santé au travail, infirmière du travail]
+    links:
+      RG-45: de cure, de prévention, d'hygiène
+      RG-100: services de santé au travail
+      RA-33: travaux exposant aux produits biologiques d'origine humaine
+      RA-60: services de santé au travail
+  - label: infirmière scolaire
+    synonyms: [infirmier scolaire, médecin scolaire]
+    links:
+      RG-45: actes de soins
+      RG-100: soins et de prévention auprès des élèves et étudiants
+  - label: aide à domicile
+    synonyms:
+      [auxiliaire de vie, assistante de vie, ADVF, AVS, services à la personne, SAAD, home carer]
+    classes:
+      [home-care-services, loads-patients, upper-limb-movements, cleaning-products, latex-gloves]
+    main:
+      label: 'aide à domicile, auxiliaire de vie : expositions principales'
+      tables: [RG-57, RG-98, RG-100, RA-39, RA-60]
+  - label: accompagnant éducatif et social
+    synonyms: [aide médico-psychologique, AMP, accompagnante éducative et sociale]
+    classes: [care-staff, childcare, loads-patients, upper-limb-movements]
+    main:
+      label: 'accompagnant éducatif et social, aide médico-psychologique, AMP : expositions principales'
+      tables: [RG-45, RG-57, RG-98, RG-100, RA-33, RA-39, RA-60]
+  - label: éducateur spécialisé
+    synonyms: [éducatrice spécialisée, moniteur-éducateur, monitrice-éducatrice]
+    classes: [childcare]
+    links:
+      RG-100: structures d'hébergement pour enfants handicapés
+      RA-60: hébergement pour adultes et enfants handicapés
+  - label: établissement médico-social
+    synonyms: [foyer d'accueil médicalisé, maison d'accueil spécialisée]
+    classes: [childcare, loads-patients, upper-limb-movements]
+    links:
+      RG-100: foyers d'accueil médicalisés, maisons d'accueil spécialisé
+      RA-60: hébergement pour adultes et enfants handicapés
+  - label: assistante sociale
+    synonyms: [assistant social, assistant de service social, travailleur social, social worker]
+    links:
+      RG-40: services sociaux
+      RG-76: services sociaux
+      RG-100: services sociaux
+  - label: auxiliaire de puériculture
+    synonyms: [auxiliaire puéricultrice]
+    classes: [care-staff, childcare, loads-patients, upper-limb-movements, kneeling, disinfectants]
+    main:
+      label: 'auxiliaire de puériculture, auxiliaire puéricultrice : expositions principales'
+      tables: [RG-45, RG-57, RG-76, RG-79, RG-98, RA-33, RA-39, RA-53]
+  - label: crèche
+    synonyms:
+      [
+        petite enfance,
+        garderie,
+        halte-garderie,
+        agent de crèche,
+        éducatrice de jeunes enfants,
+        éducateur de jeunes enfants,
+        EJE,
+        childcare,
+      ]
+    classes: [childcare, upper-limb-movements, kneeling, cleaning-products]
+    main:
+      label: 'crèche, petite enfance : expositions principales'
+      tables: [RG-45, RG-57, RG-79, RA-39, RA-53]
+  - label: assistante maternelle
+    synonyms: [assistant maternel, nourrice, nounou, garde d'enfants, childminder]
+    classes: [upper-limb-movements, kneeling]
+  - label: ATSEM
+    synonyms: [agent des écoles maternelles, ASEM]
+    classes: [childcare, upper-limb-movements, kneeling, cleaning-products]
+    main:
+      label: 'ATSEM, agent des écoles maternelles : expositions principales'
+      tables: [RG-57, RG-79, RA-39, RA-53]
+  - label: AESH
+    synonyms: [accompagnant d'élèves en situation de handicap]
+    links:
+      RG-45: actes de soins et d'hygiène corporels, de soutien
+  - label: agent thermal
+    synonyms:
+      [hydrothérapeute, station thermale, thermalisme, thalassothérapie, balnéothérapie, spa]
+    classes: [swimming-pools, upper-limb-movements, disinfectants]
+    main:
+      label: 'agent thermal, hydrothérapeute : expositions principales'
+      tables: [RG-45, RG-46, RG-57, RA-15, RA-39]
+  - label: thanatopracteur
+    synonyms: [thanatopractrice, thanatopraxie, embaumeur, embalmer]
+    classes: [mortuary-care, formaldehyde-fixation, loads-funerals, latex-gloves, disinfectants]
+    main:
+      label: 'thanatopracteur, thanatopractrice, thanatopraxie : expositions principales'
+      tables: [RG-43, RG-43bis, RG-45, RG-98, RA-28, RA-33]
+  - label: agent de chambre mortuaire
+    synonyms: [morgue, médecin légiste, autopsie]
+    classes: [mortuary-care, formaldehyde-fixation, loads-funerals, latex-gloves]
+    links:
+      RG-40: personnel de soins et assimilé
+      RG-76: personnel de soins et assimilé
+    main:
+      label: 'agent de chambre mortuaire, morgue : expositions principales'
+      tables: [RG-40, RG-43, RG-45, RG-76, RA-28, RA-33]
+  - label: agent funéraire
+    synonyms: [pompes funèbres, porteur funéraire, croque-mort, undertaker]
+    classes: [mortuary-care, loads-funerals, raised-arms]
+  - label: fossoyeur
+    synonyms: [agent de cimetière, gravedigger]
+    classes: [loads-funerals, digging-tools, upper-limb-movements]

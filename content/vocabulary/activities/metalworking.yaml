@@ -1,0 +1,776 @@
+# Metal production, machining, surface treatment and mechanical repair.
+
+entries:
+  - label: métallurgie
+    synonyms: [métallurgiste, ouvrier métallurgiste, métallo, travail des métaux, metalworker]
+    classes:
+      [
+        noise-metalwork,
+        grinding,
+        cutting-fluids,
+        arc-welding,
+        chlorinated-degreasing,
+        asbestos-maintenance,
+        upper-limb-movements,
+        loads-manufacturing,
+        incandescent-materials,
+      ]
+    main:
+      label: 'métallurgie, métallurgiste : expositions principales'
+      tables:
+        [RG-30, RG-36, RG-42, RG-57, RG-69, RG-98, RA-25, RA-29, RA-39, RA-46, RA-47, RA-57bis]
+  - label: sidérurgiste
+    synonyms: [sidérurgie, aciérie, aciériste, haut fourneau, steelworker]
+    classes:
+      [
+        noise-metalwork,
+        incandescent-materials,
+        asbestos-heat-protection,
+        asbestos-maintenance,
+        furnace-gases,
+        silica-foundry,
+        loads-manufacturing,
+        upper-limb-movements,
+      ]
+    links:
+      RG-16: la sidérurgie
+      RG-16bis: rigoles de coulée des hauts-fourneaux
+      RG-42:
+        [
+          fusion en four industriel par arcs électriques,
+          'travaux sur métaux par percussion, abrasion ou projection',
+        ]
+      RG-44: fumées, contenant des particules de fer
+    main:
+      label: 'sidérurgiste, sidérurgie, aciérie : expositions principales'
+      tables: [RG-16bis, RG-30, RG-30bis, RG-42, RG-44, RG-71, RA-46, RA-47, RA-47bis]
+  - label: fondeur
+    synonyms: [fondeuse, fonderie, ouvrier de fonderie, foundry worker]
+    classes:
+      [
+        silica-foundry,
+        incandescent-materials,
+        asbestos-heat-protection,
+        furnace-gases,
+        grinding,
+        lead-handling,
+        upper-limb-movements,
+        loads-manufacturing,
+      ]
+    links:
+      RG-16: les fonderies
+      RG-16bis: coulée et de décochage en fonderie
+      RG-42: [décochage sur grilles vibrantes, 'le meulage, le polissage']
+      RG-43: emploi et manipulation de l'aldéhyde formique
+      RG-44: fumées, contenant des particules de fer
+      RG-62: travaux exposant à l'inhalation ou à la manipulation
+      RG-74: moules en fonderie
+    main:
+      label: 'fondeur, fondeuse, fonderie : expositions principales'
+      tables: [RG-16bis, RG-25, RG-30, RG-42, RG-57, RG-71, RA-39, RA-46, RA-47]
+  - label: mouleur-noyauteur
+    synonyms: [noyauteur, noyautage, mouleur au sable, décocheur, décochage]
+    classes: [silica-foundry, amine-hardeners, upper-limb-movements, loads-manufacturing]
+    links:
+      RG-16: travaux de moulage et de noyautage
+      RG-16bis: coulée et de décochage en fonderie
+      RG-42: moulage sur machines à secousses
+      RG-43: emploi et manipulation de l'aldéhyde formique
+      RG-62: travaux exposant à l'inhalation ou à la manipulation
+      RG-69: les fouloirs
+      RG-74: moules en fonderie
+    main:
+      label: 'mouleur-noyauteur, noyauteur : expositions principales'
+      tables: [RG-25, RG-42, RG-43, RG-62, RG-74]
+  - label: moulage sous pression
+    synonyms: [mouleur sous pression]
+    classes: [upper-limb-movements, incandescent-materials]
+    links:
+      RG-36: huiles de démoulage
+      RG-42: moulage par presse à injection de pièces en alliages métalliques
+    main:
+      label: 'moulage sous pression : expositions principales'
+      tables: [RG-42]
+  - label: ébarbeur
+    synonyms: [ébarbeuse, ébarbage, ébavureur, ébavurage]
+    classes: [grinding, upper-limb-movements]
+    links:
+      RG-25: décochage, ébarbage et dessablage
+      RG-44: particules de fer ou d'oxydes de fer
+    main:
+      label: 'ébarbeur, ébarbeuse, ébarbage : expositions principales'
+      tables: [RG-25, RG-42, RG-69, RA-29, RA-46]
+  - label: cokier
+    synonyms: [cokerie, four à coke]
+    classes: [furnace-gases, asbestos-heat-protection]
+    links:
+      RG-4: production, extraction, rectification du benzène
+      RG-4bis: production, extraction, rectification du benzène
+      RG-16: les cokeries
+      RG-16bis: travaux en cokerie
+    main:
+      label: 'cokier, cokerie : expositions principales'
+      tables: [RG-4, RG-16, RG-16bis]
+  - label: usine à gaz
+    synonyms: [production de gaz de ville]
+    classes: [furnace-gases, coal-tar]
+    links:
+      RG-16bis:
+        [
+          unités de production de gaz de ville,
+          "l'emploi de goudrons de houille, huiles et brais de houille",
+        ]
+    main:
+      label: 'usine à gaz : expositions principales'
+      tables: [RG-16bis, RA-35bis]
+  - label: électrolyse de l'aluminium
+    synonyms: [aluminerie, cuviste, brasqueur, brasquage]
+    links:
+      RG-16: fabrication de l'aluminium
+      RG-16bis: [fabrication de l'aluminium, réfection de cathodes]
+      RG-30: conduite de four
+      RG-32: électrométallurgie de l'aluminium
+    main:
+      label: "électrolyse de l'aluminium, aluminerie : expositions principales"
+      tables: [RG-16bis, RG-32]
+  - label: fabrication d'électrodes
+    synonyms: [fabrication d'anodes]
+    links:
+      RG-16: fabrication d'électrodes
+      RG-16bis: fabrication d'électrodes
+      RG-25: fabrication d'électrodes
+  - label: fabrication d'agglomérés de houille
+    synonyms: [fabrication de boulets]
+    links:
+      RG-16: agglomérés de houille
+      RG-16bis: agglomérés de houille
+  - label: électrométallurgie
+    synonyms: [fabrication de ferroalliages]
+    classes: [incandescent-materials, furnace-gases]
+    links:
+      RG-16: fabrication de carbure et de siliciure de calcium
+      RG-16bis: électrométallurgie de ferroalliages
+      RG-32: électrométallurgie de l'aluminium
+      RG-39: bioxyde de manganèse
+      RG-42: fusion en four industriel par arcs électriques
+    main:
+      label: 'électrométallurgie : expositions principales'
+      tables: [RG-16bis, RG-42]
+  - label: pyrométallurgie
+    synonyms: [affinage des métaux, métallurgie des non-ferreux]
+    classes: [lead-handling, incandescent-materials, furnace-gases]
+    links:
+      RG-20: traitement pyro-métallurgique
+      RG-20bis: travaux de pyro-métallurgie
+      RG-21: traitement des minerais arsenicaux
+      RG-61: électrométallurgie du zinc
+      RG-73: purification, grillage, réduction thermique
+      RG-75: sels de sélénium dans l'industrie métallurgique
+    main:
+      label: 'pyrométallurgie, affinage des métaux : expositions principales'
+      tables: [RG-1, RG-20, RG-20bis, RG-61, RA-18]
+  - label: grillage des mattes de nickel
+    synonyms: [raffinage du nickel]
+    links:
+      RG-37: les oxydes et les sels de nickel
+      RG-37ter: opérations de grillage de mattes de nickel
+  - label: fabrication de carbures frittés
+    synonyms: [frittage, métallurgie des poudres, fritteur]
+    classes: [cobalt-handling]
+    links:
+      RG-70bis: fabrication et transformation des carbures métalliques frittés
+      RG-70ter: fabrication des carbures métalliques à un stade avant le frittage
+    main:
+      label: 'fabrication de carbures frittés : expositions principales'
+      tables: [RG-70bis, RG-70ter]
+  - label: conducteur de four
+    synonyms: [conductrice de four, fournier, four industriel, furnace operator]
+    classes: [incandescent-materials, furnace-gases, asbestos-heat-protection]
+    links:
+      RG-30: [conduite de four, port habituel de vêtements contenant de l'amiante]
+    main:
+      label: 'conducteur de four : expositions principales'
+      tables: [RG-30, RG-71, RA-47]
+  - label: lamineur
+    synonyms: [laminoir, laminage]
+    classes: [metal-forming-oil, incandescent-materials, loads-manufacturing]
+    links:
+      RG-42: le laminage
+      RA-46: le laminage
+    main:
+      label: 'lamineur, laminoir : expositions principales'
+      tables: [RG-36, RG-42, RA-46]
+  - label: tréfileur
+    synonyms: [tréfilerie, tréfilage, câblerie, toronnage]
+    classes: [metal-forming-oil, upper-limb-movements, loads-manufacturing]
+    links:
+      RG-42: ["l'étirage, le tréfilage", "le câblage, le toronnage, le bobinage de fils d'acier"]
+      RA-46: l'étirage, le tréfilage
+    main:
+      label: 'tréfileur, tréfilerie : expositions principales'
+      tables: [RG-36, RG-42, RA-46]
+  - label: forgeron
+    synonyms: [forgeronne, forge, forgeage, estampeur, ferronnier, ferronnerie, blacksmith]
+    classes:
+      [
+        hammering,
+        grinding,
+        metal-forming-oil,
+        incandescent-materials,
+        furnace-gases,
+        upper-limb-movements,
+        loads-manufacturing,
+        asbestos-heat-protection,
+      ]
+    main:
+      label: 'forgeron, forgeronne, forge : expositions principales'
+      tables: [RG-42, RG-57, RG-69, RG-71, RA-29, RA-39, RA-46]
+  - label: traitement thermique
+    synonyms: [trempeur, trempe des métaux]
+    classes:
+      [
+        metal-forming-oil,
+        incandescent-materials,
+        furnace-gases,
+        asbestos-heat-protection,
+        chlorinated-degreasing,
+      ]
+    main:
+      label: 'traitement thermique : expositions principales'
+      tables: [RG-36, RG-36bis, RG-71]
+  - label: chaudronnier
+    synonyms: [chaudronnière, chaudronnerie, chaudronnier-soudeur, boilermaker]
+    classes:
+      [
+        hammering,
+        grinding,
+        arc-welding,
+        asbestos-maintenance,
+        upper-limb-movements,
+        kneeling,
+        loads-manufacturing,
+      ]
+    main:
+      label: 'chaudronnier, chaudronnière, chaudronnerie : expositions principales'
+      tables: [RG-30, RG-42, RG-44, RG-57, RG-69, RG-98, RA-29, RA-39, RA-46, RA-47, RA-57bis]
+  - label: tôlier
+    synonyms: [tôlière, tôlerie, plieur, ferblantier, dinandier, sheet metal worker]
+    classes: [hammering, grinding, upper-limb-movements, loads-manufacturing]
+    main:
+      label: 'tôlier, tôlière, tôlerie : expositions principales'
+      tables: [RG-42, RG-57, RG-69, RA-29, RA-39, RA-46]
+  - label: soudeur
+    synonyms: [soudeuse, soudeur à l'arc, soudeur TIG, soudeur MIG, welder]
+    classes:
+      [
+        arc-welding,
+        grinding,
+        cadmium-brazing,
+        lead-paint,
+        asbestos-heat-protection,
+        asbestos-maintenance,
+        incandescent-materials,
+        upper-limb-movements,
+        kneeling,
+      ]
+    links:
+      RG-64: émanations d'oxyde de carbone provenant d'origines diverses
+      RA-40: émanations d'oxyde de carbone provenant d'origines diverses
+    main:
+      label: 'soudeur, soudeuse : expositions principales'
+      tables: [RG-30, RG-42, RG-44, RG-57, RG-69, RG-79, RA-29, RA-39, RA-46, RA-47, RA-53]
+  - label: tuyauteur
+    synonyms: [tuyauteuse, tuyauterie industrielle, pipefitter]
+    classes:
+      [
+        arc-welding,
+        grinding,
+        asbestos-insulation,
+        upper-limb-movements,
+        kneeling,
+        loads-construction,
+      ]
+    main:
+      label: 'tuyauteur, tuyauteuse : expositions principales'
+      tables: [RG-30, RG-30bis, RG-42, RG-57, RG-79, RA-39, RA-46, RA-47, RA-47bis, RA-53]
+  - label: usineur
+    synonyms:
+      [
+        usineuse,
+        usinage,
+        opérateur sur commande numérique,
+        opérateur CN,
+        régleur,
+        machine-outil,
+        mécanique de précision,
+        machinist,
+      ]
+    classes:
+      [
+        cutting-fluids,
+        noise-metalwork,
+        chlorinated-degreasing,
+        upper-limb-movements,
+        loads-manufacturing,
+      ]
+    main:
+      label: 'usineur, usineuse, usinage : expositions principales'
+      tables: [RG-36, RG-36bis, RG-42, RG-57, RG-66bis, RG-101, RA-25, RA-39, RA-45, RA-46]
+  - label: tourneur
+    synonyms: [tourneuse, fraiseur, fraiseuse, tourneur-fraiseur, aléseur, perceur, lathe operator]
+    classes:
+      [
+        cutting-fluids,
+        noise-metalwork,
+        chlorinated-degreasing,
+        upper-limb-movements,
+        loads-manufacturing,
+      ]
+    main:
+      label: 'tourneur, tourneuse, fraiseur : expositions principales'
+      tables: [RG-36, RG-36bis, RG-42, RG-57, RG-66bis, RG-101, RA-25, RA-39, RA-45, RA-46]
+  - label: décolleteur
+    synonyms: [décolleteuse, décolletage]
+    classes: [cutting-fluids, noise-metalwork, chlorinated-degreasing, repeated-gripping]
+    main:
+      label: 'décolleteur, décolleteuse, décolletage : expositions principales'
+      tables: [RG-36, RG-36bis, RG-42, RG-57, RG-66bis, RG-101, RA-25, RA-39, RA-45, RA-46]
+  - label: rectifieur
+    synonyms: [rectifieuse]
+    classes: [cutting-fluids, noise-metalwork, carbide-sharpening, repeated-gripping]
+    main:
+      label: 'rectifieur, rectifieuse : expositions principales'
+      tables: [RG-36, RG-42, RG-57, RG-70bis, RA-25, RA-39, RA-46]
+  - label: affûteur
+    synonyms: [affûteuse, affûtage, rémouleur, aiguiseur]
+    classes: [carbide-sharpening, grinding, repeated-gripping]
+    links:
+      RG-25: meulage, polissage, aiguisage effectués à sec
+      RG-36: rectification
+    main:
+      label: 'affûteur, affûteuse, affûtage : expositions principales'
+      tables: [RG-69, RG-70, RG-70bis, RA-29]
+  - label: outilleur
+    synonyms: [outilleuse, mouliste, ajusteur-outilleur, toolmaker]
+    classes: [cutting-fluids, carbide-sharpening, grinding, repeated-gripping]
+    main:
+      label: 'outilleur, outilleuse : expositions principales'
+      tables: [RG-36, RG-42, RG-57, RG-69, RG-70bis, RA-25, RA-29, RA-39, RA-46]
+  - label: ajusteur
+    synonyms: [ajusteuse, ajusteur-monteur, monteur mécanicien, fitter]
+    classes:
+      [
+        lubricants,
+        grinding,
+        nailers,
+        chlorinated-degreasing,
+        cleaning-solvents,
+        upper-limb-movements,
+      ]
+    main:
+      label: 'ajusteur, ajusteuse : expositions principales'
+      tables: [RG-36, RG-42, RG-57, RG-69, RA-25, RA-29, RA-39, RA-46]
+  - label: emboutisseur
+    synonyms: [emboutissage, opérateur sur presse, découpeur sur presse]
+    classes: [upper-limb-movements, loads-manufacturing]
+    links:
+      RG-36: travaux d'usinage mécanique des métaux
+      RG-36bis: déformation de matière
+      RG-42: l'emboutissage, l'estampage
+      RA-46: travaux sur métaux par percussion
+    main:
+      label: 'emboutisseur, emboutissage : expositions principales'
+      tables: [RG-42, RG-57, RA-39, RA-46]
+  - label: polisseur
+    synonyms: [polisseuse, polissage, meuleur, polisher]
+    classes: [grinding, upper-limb-movements]
+    links:
+      RG-25: meulage, polissage, aiguisage effectués à sec
+      RG-44: polissage avec des abrasifs à base d'oxydes de fer
+    main:
+      label: 'polisseur, polisseuse, polissage : expositions principales'
+      tables: [RG-42, RG-57, RG-69, RA-29, RA-39, RA-46]
+  - label: coutelier
+    synonyms: [coutelière, coutellerie]
+    classes: [grinding, hammering, repeated-gripping]
+    links:
+      RG-25: meulage, polissage, aiguisage effectués à sec
+    main:
+      label: 'coutelier : expositions principales'
+      tables: [RG-42, RG-57, RG-69, RA-29, RA-39, RA-46]
+  - label: traitement de surface
+    synonyms:
+      [
+        galvanoplastie,
+        galvanoplaste,
+        opérateur de traitement de surface,
+        électrodéposition,
+        electroplater,
+      ]
+    classes:
+      [chrome-plating, nickel-plating, chlorinated-degreasing, hydrofluoric-acid, cleaning-solvents]
+    links:
+      RG-21: décapage des métaux
+      RG-61: emploi du cadmium
+    main:
+      label: 'traitement de surface, galvanoplastie : expositions principales'
+      tables: [RG-10, RG-10bis, RG-10ter, RG-37, RG-37bis, RG-101, RA-34]
+  - label: chromeur
+    synonyms: [chromeuse, chromage, chromage dur]
+    classes: [chrome-plating]
+  - label: nickeleur
+    synonyms: [nickelage]
+    classes: [nickel-plating]
+  - label: cadmiage
+    synonyms: [cadmieur]
+    links:
+      RG-61: emploi du cadmium
+  - label: métalliseur
+    synonyms: [métallisation, projection thermique, rechargement dur]
+    classes: [cobalt-handling]
+    links:
+      RG-42: la métallisation
+      RG-70bis: soudage et de métallisation utilisant des super-alliages
+      RA-46: la métallisation
+    main:
+      label: 'métalliseur : expositions principales'
+      tables: [RG-42, RG-70bis, RA-46]
+  - label: bijoutier
+    synonyms: [bijoutière, joaillier, joaillière, bijouterie, orfèvre, sertisseur, jeweller]
+    classes: [hand-movements, elbow-pressure, cadmium-brazing, nickel-plating]
+    links:
+      RG-69: travaux de meulage et de polissage
+      RA-29: travaux de meulage et de polissage
+    main:
+      label: 'bijoutier, bijoutière, joaillier : expositions principales'
+      tables: [RG-57, RA-39]
+  - label: doreur
+    synonyms: [doreuse, dorure, argenteur, argenture]
+    classes: [hand-movements, cleaning-solvents]
+    links:
+      RG-2: dorure, argenture, étamage, bronzage, damasquinage
+    main:
+      label: 'doreur : expositions principales'
+      tables: [RG-2]
+  - label: horloger
+    synonyms: [horlogère, horlogerie, micromécanicien, watchmaker]
+    classes:
+      [hand-movements, raised-arms, elbow-pressure, cleaning-solvents, chlorinated-degreasing]
+    main:
+      label: 'horloger : expositions principales'
+      tables: [RG-57, RA-39]
+  - label: mécanicien
+    synonyms: [mécanicienne, mécano, mechanic]
+    classes:
+      [
+        lubricants,
+        used-engine-oil,
+        petrol-handling,
+        chlorinated-degreasing,
+        asbestos-maintenance,
+        impact-wrenches,
+        noise-engines,
+        engine-exhaust,
+        upper-limb-movements,
+        kneeling,
+      ]
+    main:
+      label: 'mécanicien, mécanicienne : expositions principales'
+      tables: [RG-30, RG-36, RG-42, RG-57, RG-69, RG-79, RA-25, RA-29, RA-39, RA-46, RA-47, RA-53]
+  - label: mécanicien automobile
+    synonyms:
+      [
+        garagiste,
+        garage,
+        mécanicienne automobile,
+        mécanicien auto,
+        réparation automobile,
+        car mechanic,
+      ]
+    classes:
+      [
+        lubricants,
+        used-engine-oil,
+        petrol-handling,
+        chlorinated-degreasing,
+        asbestos-maintenance,
+        impact-wrenches,
+        noise-engines,
+        engine-exhaust,
+        upper-limb-movements,
+        kneeling,
+      ]
+    main:
+      label: 'mécanicien automobile, garagiste, garage : expositions principales'
+      tables: [RG-30, RG-36, RG-42, RG-57, RG-69, RG-79, RA-25, RA-29, RA-39, RA-46, RA-47, RA-53]
+  - label: mécanicien poids lourds
+    synonyms: [mécanicien d'engins, diéséliste, hydraulicien]
+    classes:
+      [
+        lubricants,
+        used-engine-oil,
+        cleaning-solvents,
+        asbestos-maintenance,
+        impact-wrenches,
+        hammering,
+        noise-engines,
+        upper-limb-movements,
+        kneeling,
+      ]
+    main:
+      label: "mécanicien poids lourds, mécanicien d'engins : expositions principales"
+      tables: [RG-30, RG-36, RG-42, RG-57, RG-69, RG-79, RA-25, RA-29, RA-39, RA-46, RA-47, RA-53]
+  - label: mécanicien agricole
+    synonyms: [mécanicien de motoculture, réparateur de matériel agricole, machinisme agricole]
+    classes:
+      [
+        lubricants,
+        used-engine-oil,
+        petrol-handling,
+        asbestos-maintenance,
+        impact-wrenches,
+        grinding,
+        engine-exhaust,
+        upper-limb-movements,
+        kneeling,
+      ]
+    links:
+      RG-102: entretien des machines destinées à l'application des pesticides
+      RA-58: entretien des machines destinées à l'application des pesticides
+      RA-59: entretien des machines destinées à l'application des pesticides
+      RA-61: entretien des machines destinées à l'application des pesticides
+    main:
+      label: 'mécanicien agricole, mécanicien de motoculture : expositions principales'
+      tables: [RG-36, RG-42, RG-57, RG-69, RG-79, RG-102, RA-19, RA-25, RA-29, RA-39, RA-46, RA-58]
+  - label: mécanicien moto
+    synonyms: [mécanicien deux-roues]
+    classes:
+      [
+        lubricants,
+        used-engine-oil,
+        petrol-handling,
+        noise-engines,
+        engine-exhaust,
+        repeated-gripping,
+        kneeling,
+      ]
+    main:
+      label: 'mécanicien moto : expositions principales'
+      tables: [RG-36, RG-57, RG-84, RA-25, RA-39, RA-48]
+  - label: réparateur de vélos
+    synonyms: [mécanicien cycles]
+    classes: [lubricants, cleaning-solvents, upper-limb-movements]
+    main:
+      label: 'réparateur de vélos : expositions principales'
+      tables: [RG-57, RA-39]
+  - label: carrossier
+    synonyms: [carrossière, carrosserie, carrossier-peintre, débosseleur, panel beater]
+    classes:
+      [
+        hammering,
+        grinding,
+        sanders,
+        polyurethane-coatings,
+        epoxy-resins,
+        solvent-coatings,
+        upper-limb-movements,
+        kneeling,
+      ]
+    main:
+      label: 'carrossier, carrossière, carrosserie : expositions principales'
+      tables: [RG-42, RG-57, RG-62, RG-69, RG-84, RA-29, RA-39, RA-43, RA-46, RA-48]
+  - label: peintre automobile
+    synonyms: [peintre en carrosserie, car painter]
+    classes:
+      [
+        polyurethane-coatings,
+        epoxy-resins,
+        amine-hardeners,
+        solvent-coatings,
+        benzene-coatings,
+        chromate-primers,
+        lead-handling,
+        sanders,
+        upper-limb-movements,
+      ]
+    main:
+      label: 'peintre automobile, peintre en carrosserie : expositions principales'
+      tables: [RG-51, RG-57, RG-62, RG-84, RA-39, RA-43, RA-44, RA-48]
+  - label: peintre industriel
+    synonyms:
+      [
+        peinture au pistolet,
+        pistoleur,
+        peintre anticorrosion,
+        peintre aéronautique,
+        thermolaquage,
+        spray painter,
+      ]
+    classes:
+      [
+        polyurethane-coatings,
+        epoxy-resins,
+        amine-hardeners,
+        solvent-coatings,
+        benzene-coatings,
+        chromate-primers,
+        lead-paint,
+        upper-limb-movements,
+      ]
+    links:
+      RG-66: triglycidyl isocyanurate
+    main:
+      label: 'peintre industriel, peinture au pistolet : expositions principales'
+      tables: [RG-51, RG-57, RG-62, RG-66, RG-84, RA-39, RA-43, RA-44, RA-48]
+  - label: monteur de pneus
+    synonyms: [monteur en pneumatiques, centre auto, tyre fitter]
+    classes: [impact-wrenches, upper-limb-movements, kneeling, loads-storage]
+    main:
+      label: 'monteur de pneus : expositions principales'
+      tables: [RG-57, RG-69, RG-98, RA-29, RA-39, RA-57bis]
+  - label: contrôleur technique automobile
+    synonyms: [contrôle technique]
+    classes: [engine-exhaust, raised-arms, noise-engines]
+  - label: poseur de pare-brise
+    synonyms: [technicien vitrage automobile]
+    classes: [polyurethane-adhesives, upper-limb-movements]
+  - label: réparateur de radiateurs
+    synonyms: [radiatoriste, étameur, étamage]
+    classes: [lead-solder]
+  - label: technicien de maintenance
+    synonyms:
+      [
+        technicienne de maintenance,
+        agent de maintenance,
+        maintenance industrielle,
+        mécanicien d'entretien,
+        mécanicien industriel,
+        électromécanicien,
+        maintenance technician,
+      ]
+    classes:
+      [
+        lubricants,
+        cleaning-solvents,
+        chlorinated-degreasing,
+        asbestos-maintenance,
+        grinding,
+        upper-limb-movements,
+        kneeling,
+      ]
+    main:
+      label: 'technicien de maintenance, technicienne de maintenance, agent de maintenance : expositions principales'
+      tables: [RG-30, RG-30bis, RG-36, RG-42, RG-57, RG-101, RA-25, RA-39, RA-46, RA-47, RA-47bis]
+  - label: construction automobile
+    synonyms: [industrie automobile, ouvrier automobile, monteur automobile, usine automobile]
+    classes:
+      [
+        upper-limb-movements,
+        impact-wrenches,
+        noise-metalwork,
+        loads-manufacturing,
+        polyurethane-adhesives,
+        asbestos-maintenance,
+      ]
+    links:
+      RG-36: travaux d'usinage mécanique des métaux
+    main:
+      label: 'construction automobile, industrie automobile : expositions principales'
+      tables: [RG-42, RG-57, RG-69, RG-98, RA-29, RA-39, RA-46, RA-57bis]
+  - label: construction aéronautique
+    synonyms: [aéronautique, ajusteur aéronautique, monteur aéronautique]
+    classes:
+      [
+        nailers,
+        noise-metalwork,
+        epoxy-resins,
+        chromate-primers,
+        polyurethane-coatings,
+        cleaning-solvents,
+        chlorinated-degreasing,
+        beryllium-alloys,
+        upper-limb-movements,
+      ]
+    main:
+      label: 'construction aéronautique, aéronautique : expositions principales'
+      tables: [RG-10, RG-42, RG-51, RG-57, RG-69, RG-84, RA-29, RA-34, RA-39, RA-44, RA-46, RA-48]
+  - label: mécanicien aéronautique
+    synonyms: [mécanicien avion, aircraft mechanic]
+    classes:
+      [
+        noise-aircraft,
+        lubricants,
+        cleaning-solvents,
+        chlorinated-degreasing,
+        asbestos-maintenance,
+        upper-limb-movements,
+        kneeling,
+      ]
+    main:
+      label: 'mécanicien aéronautique : expositions principales'
+      tables: [RG-36, RG-42, RG-57, RA-25, RA-39]
+  - label: chantier naval
+    synonyms: [construction navale, réparation navale, arsenal, ouvrier de chantier naval, shipyard]
+    classes:
+      [
+        asbestos-shipyards,
+        grinding,
+        hammering,
+        arc-welding,
+        lead-paint,
+        solvent-coatings,
+        epoxy-resins,
+        upper-limb-movements,
+        kneeling,
+      ]
+    main:
+      label: 'chantier naval, construction navale, réparation navale : expositions principales'
+      tables: [RG-30, RG-30bis, RG-30ter, RG-42, RG-57, RG-69, RA-29, RA-39, RA-46]
+  - label: mécanicien de marine
+    synonyms: [mécanicien naval, salle des machines]
+    classes: [asbestos-shipyards, asbestos-maintenance, noise-engines, lubricants, used-engine-oil]
+    main:
+      label: 'mécanicien de marine : expositions principales'
+      tables: [RG-30, RG-30bis, RG-42, RA-46, RA-47, RA-47bis]
+  - label: maintenance ferroviaire
+    synonyms: [cheminot, cheminote, atelier ferroviaire, railway worker]
+    classes:
+      [
+        asbestos-maintenance,
+        grinding,
+        lubricants,
+        chlorinated-degreasing,
+        upper-limb-movements,
+        kneeling,
+        loads-freight,
+      ]
+    main:
+      label: 'maintenance ferroviaire, cheminot : expositions principales'
+      tables: [RG-30, RG-30bis, RG-42, RG-57, RG-98, RA-39, RA-46, RA-47, RA-47bis, RA-57bis]
+  - label: essayeur de moteurs
+    synonyms: [banc d'essai moteur, motoriste]
+    classes: [noise-engines, lubricants, petrol-handling, engine-exhaust]
+    main:
+      label: 'essayeur de moteurs : expositions principales'
+      tables: [RG-42, RA-46]
+  - label: ferrailleur
+    synonyms:
+      [
+        récupérateur de métaux,
+        casse automobile,
+        démonteur automobile,
+        recyclage des métaux,
+        scrap dealer,
+      ]
+    classes:
+      [
+        lead-recycling,
+        cadmium-recycling,
+        noise-metalwork,
+        loads-waste,
+        asbestos-removal,
+        upper-limb-movements,
+      ]
+    main:
+      label: 'ferrailleur, récupérateur de métaux : expositions principales'
+      tables: [RG-1, RG-42, RG-57, RG-61, RG-61bis, RG-98, RA-18, RA-39, RA-46]

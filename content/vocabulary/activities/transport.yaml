@@ -1,0 +1,131 @@
+# Transport and logistics.
+
+entries:
+  - label: chauffeur routier
+    synonyms:
+      [
+        conductrice routière,
+        conducteur routier,
+        chauffeur poids lourd,
+        routier,
+        camionneur,
+        chauffeur PL,
+        chauffeur SPL,
+        transport routier,
+        lorry driver,
+        truck driver,
+      ]
+    classes: [truck-driving, loads-freight, upper-limb-movements]
+    main:
+      label: 'chauffeur routier, conductrice routière, conducteur routier, chauffeur poids lourd : expositions principales'
+      tables: [RG-97, RG-98, RA-57, RA-57bis]
+  - label: chauffeur-livreur
+    synonyms: [livreur, livreuse, conducteur-livreur, livraison, messagerie, delivery driver]
+    classes: [loads-delivery, truck-driving, upper-limb-movements]
+    main:
+      label: 'chauffeur-livreur, livreur, livreuse : expositions principales'
+      tables: [RG-97, RG-98, RA-57, RA-57bis]
+  - label: chauffeur-citernier
+    synonyms: [citernier, transport de carburant]
+    classes: [truck-driving, petrol-handling, upper-limb-movements]
+    links:
+      RG-99: transport de gaz de pétrole liquéfié
+    main:
+      label: 'chauffeur-citernier, citernier : expositions principales'
+      tables: [RG-4, RG-97, RA-19, RA-57]
+  - label: conducteur de bus
+    synonyms:
+      [
+        conductrice de bus,
+        chauffeur de bus,
+        chauffeur de car,
+        conducteur de tramway,
+        machiniste-receveur,
+        bus driver,
+      ]
+    classes: [upper-limb-movements]
+  - label: taxi conventionné
+    synonyms: [transport de malades assis]
+    links:
+      RG-100: transport et d'accompagnement des malades
+  - label: coursier à vélo
+    synonyms: [cycliste, bike courier]
+    classes: [knee-movements, hand-movements]
+  - label: facteur
+    synonyms: [factrice, postier, postière, tri postal, distribution du courrier, postal worker]
+    classes: [upper-limb-movements, loads-delivery]
+  - label: cariste
+    synonyms: [conducteur de chariot élévateur, magasinier-cariste, forklift driver]
+    classes: [forklift-driving, loads-storage, upper-limb-movements]
+    main:
+      label: 'cariste, conducteur de chariot élévateur : expositions principales'
+      tables: [RG-97, RG-98, RA-57, RA-57bis]
+  - label: magasinier
+    synonyms: [magasinière, gestionnaire de stock, réceptionnaire, storekeeper]
+    classes: [loads-storage, forklift-driving, upper-limb-movements]
+  - label: manutentionnaire
+    synonyms: [agent de manutention, agent de quai, material handler]
+    classes: [loads-storage, loads-freight, upper-limb-movements, kneeling]
+    main:
+      label: 'manutentionnaire : expositions principales'
+      tables: [RG-57, RG-98, RA-39, RA-57bis]
+  - label: préparateur de commandes
+    synonyms: [préparatrice de commandes, préparation de commandes, picking, order picker]
+    classes: [loads-storage, forklift-driving, upper-limb-movements, kneeling]
+    main:
+      label: 'préparateur de commandes, préparatrice de commandes : expositions principales'
+      tables: [RG-57, RG-98, RA-39, RA-57bis]
+  - label: logistique
+    synonyms: [entrepôt, agent logistique, plateforme logistique, warehouse]
+    classes: [loads-storage, loads-freight, forklift-driving, upper-limb-movements]
+  - label: déménageur
+    synonyms: [déménageuse, déménagement, garde-meubles, removal worker]
+    classes: [upper-limb-movements, climbing, kneeling, truck-driving]
+    links:
+      RG-98: dans le déménagement, les garde-meubles
+    main:
+      label: 'déménageur, déménageuse, déménagement : expositions principales'
+      tables: [RG-57, RG-98, RA-39]
+  - label: docker
+    synonyms: [manutention portuaire, ouvrier portuaire, dockworker]
+    classes:
+      [loads-freight, boats-and-ports, forklift-driving, crane-operation, upper-limb-movements]
+    links:
+      RG-18: chargement, déchargement ou transport de marchandises
+      RG-30: travaux exposant à l'inhalation de poussières d'amiante
+      RG-30ter: travaux de manipulation
+      RA-4: chargement, déchargement ou transport de marchandises
+    main:
+      label: 'docker, manutention portuaire : expositions principales'
+      tables: [RG-30, RG-57, RG-97, RG-98, RA-39, RA-57, RA-57bis]
+  - label: pontier
+    synonyms: [pontière, pont roulant, portiqueur, conducteur de portique]
+    classes: [crane-operation]
+  - label: marinier
+    synonyms: [marinière, batelier, batelière, péniche, transport fluvial]
+    classes: [boats-and-ports, noise-engines, loads-freight]
+  - label: marin
+    synonyms: [matelot, marine marchande, sailor]
+    classes:
+      [boats-and-ports, noise-engines, loads-freight, asbestos-maintenance, upper-limb-movements]
+  - label: bagagiste
+    synonyms: [agent de piste, aéroport, assistant de piste, baggage handler]
+    classes: [noise-aircraft, loads-freight, upper-limb-movements, kneeling]
+  - label: avitailleur
+    synonyms: [avitaillement d'avions]
+    classes: [noise-aircraft, petrol-handling, truck-driving]
+  - label: pilote d'avion
+    synonyms: [pilote de ligne, pilote d'hélicoptère, aviateur, mécanicien navigant, pilot]
+    classes: [flight-duty, noise-aircraft]
+    main:
+      label: "pilote d'avion : expositions principales"
+      tables: [RG-83]
+  - label: hôtesse de l'air
+    synonyms: [steward, personnel navigant, PNC, flight attendant]
+    classes: [flight-duty, noise-aircraft, raised-arms]
+    main:
+      label: "hôtesse de l'air, steward, personnel navigant : expositions principales"
+      tables: [RG-83]
+  - label: conducteur de train
+    synonyms: [conductrice de train, conducteur de locomotive, train driver]
+    classes: [noise-engines]
