@@ -1,11 +1,14 @@
-/** Converts `text` to lower case and removes its accents and ligatures. */
+/** Converts `text` to lower case, removes its accents, and spells out ligatures and Greek locants. */
 export function foldCharacters(text) {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036f\u00ad\u200b-\u200d\u2060\ufeff]/g, '')
     .replaceAll('œ', 'oe')
-    .replaceAll('æ', 'ae');
+    .replaceAll('æ', 'ae')
+    .replaceAll('α', 'alpha')
+    .replaceAll('β', 'beta')
+    .replaceAll('γ', 'gamma');
 }
 
 /** Reduces `text` to its folded words, separated by single spaces. No word is dropped. */

@@ -2,8 +2,10 @@ import * as z from 'zod';
 
 import { isValidCasNumber } from './casNumber.js';
 import { findIntegrityErrors } from './integrity.js';
-import { SCHEMA_VERSION } from './schemaVersion.js';
 import { SCHEMES, TABLE_ID_PATTERN } from './tableId.js';
+
+/** Format version of the content bundle. */
+export const SCHEMA_VERSION = 1;
 
 const text = z.string().min(1);
 const texts = z.array(text);

@@ -1,0 +1,70 @@
+import { foldCharacters } from '../content/foldText.js';
+import { addMatches } from './matches.js';
+import { getPoints } from './scoring.js';
+
+const SCHEME = '(t?r[ga]|regime (?:general|agricole)|(?:general|agricultural) scheme)';
+const KEYWORD = '(?:tableaux?|tables?|tab|tmp|mp|t|numero|no|n)';
+const GAP = '[\\s.,:°#(-]*';
+
+/** Groups: keywords and scheme, scheme, digits, suffix, section letter, trailing scheme. */
+const REFERENCE_PATTERN = new RegExp(
+  `(?<![a-z0-9]|[a-z0-9]-|\\d[.,])((?:(?:${SCHEME}|${KEYWORD})${GAP}){0,5})0{0,2}([1-9]\\d{0,2})` +
+    `(?:[\\s-]*(bis?|ter?|quater))?(?:[\\s-]*([a-z])(?!['’]))?(?:${GAP}(?:du )?${SCHEME})?` +
+    `(?![a-z0-9]|[.,]\\d|-[a-z0-9])`,
+  'g',
+);
+
+/**
+ * Extracts the table numbers of `query`, and returns the rest of it as `remainder`.
+ * A reference `isExplicit` when it cannot be an ordinary figure, unlike the 19 of "covid 19".
+ */
+export function parseTableReferences(query) {
+  const references = [];
+  const remainder = foldCharacters(query).replace(
+    REFERENCE_PATTERN,
+    (reference, keywords, leadingScheme, digits, suffix, letter, trailingScheme) => {
+      const schemeName = leadingScheme || trailingScheme;
+      references.push({
+        baseNumber: Number(digits),
+        suffix,
+        letter,
+        scheme: schemeName && (/rg$|general/.test(schemeName) ? 'general' : 'agricultural'),
+        isExplicit: Boolean(keywords || schemeName),
+      });
+      return ' ';
+    },
+  );
+  return { references, remainder };
+}
+
+function getMatchType({ suffix, letter }, tableSuffix) {
+  if (tableSuffix === (suffix ?? '')) return 'exact';
+  // "57 te" may go on as "57 ter" or as "57 tendinite".
+  if (tableSuffix === '') return suffix.length === 2 ? 'prefix' : null;
+  return tableSuffix.startsWith(suffix ?? letter ?? '') ? 'prefix' : null;
+}
+
+/** Matches `references` against `tableNumbers`, a Map of parsed table ids by base number. */
+export function matchTableReferences(tableNumbers, references) {
+  const matchesByTableId = new Map();
+  for (const reference of references) {
+    for (const { id, scheme, number, suffix } of tableNumbers.get(reference.baseNumber) ?? []) {
+      const matchType = getMatchType(reference, suffix);
+      if (!matchType || (reference.scheme && reference.scheme !== scheme)) continue;
+      if (matchesByTableId.get(id)?.some((match) => match.matchType === matchType)) continue;
+      addMatches(matchesByTableId, id, [
+        {
+          field: 'tableNumber',
+          term: number,
+          via: '',
+          matchType,
+          points: getPoints('tableNumber', matchType),
+          words: [],
+          sourceExcerpts: [],
+          sectionLetter: matchType === 'exact' ? reference.letter?.toUpperCase() : undefined,
+        },
+      ]);
+    }
+  }
+  return matchesByTableId;
+}
