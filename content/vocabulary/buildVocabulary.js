@@ -89,3 +89,12 @@ export function buildExposureFamilies() {
     translations: { en: { label: family.english } },
   }));
 }
+
+export function buildVocabulary() {
+  return {
+    substances: buildSubstances(),
+    diseaseTerms: buildTerms('diseases'),
+    activities: buildTerms('activities'),
+    exposureFamilies: buildExposureFamilies(),
+  };
+}

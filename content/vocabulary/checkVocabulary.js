@@ -31,3 +31,30 @@ export function findDuplicateCasErrors(substances) {
   }
   return errors;
 }
+
+/** Throws one error that lists every way in which `vocabulary` does not fit the parsed `tables`. */
+export function checkVocabulary(vocabulary, tables) {
+  const { substances, diseaseTerms, activities, exposureFamilies } = vocabulary;
+  const textsByTableId = new Map(
+    tables.map(({ id, title, notes, rows }) => [
+      id,
+      [
+        title,
+        ...notes,
+        ...rows.flatMap((row) => [row.section ?? '', row.designation, ...row.works]),
+      ],
+    ]),
+  );
+  const familyTableIds = new Set(exposureFamilies.flatMap((family) => family.tableIds));
+  const errors = [
+    ...findExcerptErrors([...substances, ...diseaseTerms, ...activities], textsByTableId),
+    ...findDuplicateCasErrors(substances),
+    ...[...substances, ...activities]
+      .filter((entry) => entry.links.length === 0)
+      .map((entry) => `"${entry.id}" has no link; only a disease term may have none`),
+    ...tables
+      .filter((table) => !familyTableIds.has(table.id))
+      .map((table) => `${table.id} is in no exposure family`),
+  ];
+  if (errors.length > 0) throw new Error(`The vocabulary is invalid:\n${errors.join('\n')}`);
+}
