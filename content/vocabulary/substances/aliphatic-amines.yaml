@@ -105,7 +105,7 @@ entries:
   - name: N-(3-aminopropyl)-N-dodécylpropane-1,3-diamine
     cas: { 2372-82-9: tsca }
     synonyms: [laurylamine dipropylènediamine]
-    classes: [aliphatic-amines, pesticides]
+    classes: [aliphatic-amines, biocidal-products]
   - name: 1,2-diaminopropane
     cas: { 78-90-0: clp }
     synonyms: [propylènediamine]
@@ -221,7 +221,7 @@ entries:
     synonyms: [diéthylènediamine]
     classes: [alicyclic-amines, skin-sensitisers, respiratory-sensitisers]
     links: { RG-65: pipérazine, RG-66: pipérazine }
-  - name: sels de pipérazine
+  - name: pipérazine (sels)
     cas: { 142-64-3: clp, 6094-40-2: clp, 1951-97-9: clp }
     synonyms: [chlorhydrate de pipérazine, dichlorhydrate de pipérazine, phosphate de pipérazine]
     classes: [skin-sensitisers, respiratory-sensitisers]

@@ -28,7 +28,12 @@ entries:
   - name: allergènes des animaux de laboratoire
     synonyms: [rat de laboratoire, souris de laboratoire]
     classes: [animal-allergens]
-    links: { RA-45: [élevage des petits animaux de laboratoire, de tous produits] }
+    links:
+      RA-45:
+        [
+          élevage des petits animaux de laboratoire,
+          "Manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits",
+        ]
   - name: allergènes des produits de la mer
     synonyms: [crustacés, crevette, crabe, homard, mollusques, fruits de mer, farine de poisson]
     classes: [respiratory-sensitisers]
@@ -44,19 +49,31 @@ entries:
     links:
       RG-66: Emploi de plumes et de duvets
       RG-66bis: poussières d'origine aviaire
-      RA-45: [poussières d'origine aviaire, de tous produits]
+      RA-45:
+        [
+          poussières d'origine aviaire,
+          "Manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits",
+        ]
   - name: protéines aviaires
     synonyms: [poussières aviaires, antigènes aviaires]
     links:
       RG-66: Élevage et manipulation d'animaux
       RG-66bis: poussières d'origine aviaire
-      RA-45: [poussières d'origine aviaire, de tous produits]
+      RA-45:
+        [
+          poussières d'origine aviaire,
+          "Manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits",
+        ]
   - name: fourrures
     synonyms: [poussière de fourrure]
     links:
       RG-66: fourrures et feutres naturels
       RG-66bis: manipulation de fourrures
-      RA-45: [préparation de fourrures, de tous produits]
+      RA-45:
+        [
+          préparation de fourrures,
+          "Manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits",
+        ]
   - name: carmin
     synonyms: [carmin de cochenille, E120, carmine]
     classes: [respiratory-sensitisers]
@@ -69,7 +86,11 @@ entries:
     links:
       RG-66: pollens et spores
       RG-66bis: fromages (affinage)
-      RA-45: [affinage de fromages, de tous produits]
+      RA-45:
+        [
+          affinage de fromages,
+          "Manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits",
+        ]
   - name: protéines d'œuf
     synonyms: [poudre d'œuf, blanc d'œuf, ovalbumine]
     classes: [aerosol-proteins, respiratory-sensitisers]

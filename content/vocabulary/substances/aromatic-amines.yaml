@@ -18,7 +18,7 @@ entries:
     synonyms: ["4,4'-diaminobiphényle"]
     classes: [aromatic-amines]
     links: { RG-15ter: "4,4'-diaminobiphényle et sels (benzidine)" }
-  - name: sels de benzidine
+  - name: benzidine (sels)
     cas: { 531-85-1: clp, 531-86-2: clp, 21136-70-9: clp, 36341-27-2: clp }
     synonyms: [dichlorhydrate de benzidine, sulfate de benzidine]
     classes: [aromatic-amines]
@@ -28,7 +28,7 @@ entries:
     synonyms: [bêta-naphtylamine, 2-naphthylamine, 2-aminonaphtalène]
     classes: [aromatic-amines]
     links: { RG-15ter: 2-naphtylamine et sels }
-  - name: sels de 2-naphtylamine
+  - name: 2-naphtylamine (sels)
     cas: { 553-00-4: clp, 612-52-2: clp }
     classes: [aromatic-amines]
     links: { RG-15ter: 2-naphtylamine et sels }
@@ -50,7 +50,7 @@ entries:
     synonyms: ["3,3'-diméthylbenzidine", tolidine, ortho-tolidine]
     classes: [aromatic-amines]
     links: { RG-15ter: "3,3'-diméthylbenzidine et sels (o-tolidine)" }
-  - name: sels d'o-tolidine
+  - name: o-tolidine (sels)
     cas: { 612-82-8: clp, 64969-36-4: clp, 74753-18-7: clp }
     synonyms: [dichlorhydrate d'o-tolidine]
     classes: [aromatic-amines]

@@ -40,7 +40,7 @@ entries:
         quaternary-disinfectants,
         skin-sensitisers,
         respiratory-sensitisers,
-        pesticides,
+        biocidal-products,
       ]
   - name: chlorure de benzalkonium
     cas: { 63449-41-2: clp, 68391-01-5: tsca, 68424-85-1: tsca }
@@ -51,7 +51,7 @@ entries:
         quaternary-disinfectants,
         skin-sensitisers,
         respiratory-sensitisers,
-        pesticides,
+        biocidal-products,
       ]
   - name: chlorure de didécyldiméthylammonium
     cas: { 7173-51-5: clp }
@@ -62,7 +62,7 @@ entries:
         quaternary-disinfectants,
         skin-sensitisers,
         respiratory-sensitisers,
-        pesticides,
+        biocidal-products,
       ]
   - name: chlorure de lauryldiméthylbenzylammonium
     synonyms: [chlorure de benzododécinium, benzododecinium chloride]
@@ -72,7 +72,7 @@ entries:
         quaternary-disinfectants,
         skin-sensitisers,
         respiratory-sensitisers,
-        pesticides,
+        biocidal-products,
       ]
   - name: bromure de cétrimonium
     cas: { 57-09-0: tsca }
@@ -83,7 +83,7 @@ entries:
         quaternary-disinfectants,
         skin-sensitisers,
         respiratory-sensitisers,
-        pesticides,
+        biocidal-products,
       ]
   - name: chlorure de cétylpyridinium
     cas: { 123-03-5: sandre }
@@ -94,7 +94,7 @@ entries:
         quaternary-disinfectants,
         skin-sensitisers,
         respiratory-sensitisers,
-        pesticides,
+        biocidal-products,
       ]
   - name: chlorure de benzéthonium
     synonyms: [benzethonium chloride]
@@ -104,21 +104,29 @@ entries:
         quaternary-disinfectants,
         skin-sensitisers,
         respiratory-sensitisers,
-        pesticides,
+        biocidal-products,
       ]
   - name: glutaraldéhyde
     cas: { 111-30-8: clp }
     synonyms: [glutaral, aldéhyde glutarique, '1,5-pentanedial']
-    classes: [skin-sensitisers, respiratory-sensitisers, pesticides]
+    classes: [skin-sensitisers, respiratory-sensitisers, biocidal-products]
     links: { RG-65: glutaraldéhyde, RG-66: émanations de glutaraldéhyde }
   - name: orthophtalaldéhyde
     cas: { 643-79-8: tsca }
     synonyms: [o-phtalaldéhyde, OPA]
-    classes: [skin-sensitisers, respiratory-sensitisers, pesticides]
+    classes: [skin-sensitisers, respiratory-sensitisers, biocidal-products]
+  - name: désinfectants sensibilisants
+    synonyms: [produits de désinfection, antiseptiques]
+    classes: [skin-sensitisers, respiratory-sensitisers]
+    links:
+      RG-43: opérations de désinfection
+      RA-28: travaux de désinfection
+      RG-65: [Ammonium quaternaires et leurs sels, Glutaraldéhyde]
+      RG-66: Travaux de désinfection et de stérilisation
   - name: oxyde d'éthylène
     cas: { 75-21-8: labour_code }
     synonyms: [ethylene oxide, oxirane, époxyéthane]
-    classes: [skin-sensitisers, respiratory-sensitisers, pesticides]
+    classes: [skin-sensitisers, respiratory-sensitisers, biocidal-products]
     links: { RG-66: émanations d'oxyde d'éthylène }
   - name: chlorhexidine
     cas: { 55-56-1: sandre }
@@ -135,7 +143,7 @@ entries:
   - name: chloramine T
     cas: { 127-65-1: clp }
     synonyms: [tosylchloramide sodique]
-    classes: [respiratory-sensitisers, pesticides]
+    classes: [respiratory-sensitisers, biocidal-products]
     links: { RG-66: chloramine T }
   - name: chloramines
     cas: { 10599-90-3: sandre, 10025-85-1: sandre }
@@ -152,43 +160,43 @@ entries:
     classes: [respiratory-sensitisers]
     links: { RG-66: isononanoyl oxybenzène sulfonate de sodium }
   - name: isothiazolinones
-    classes: [skin-sensitisers, pesticides]
+    classes: [skin-sensitisers]
     links: { RG-65: Benzisothiazoline-3-one, RG-66: benzisothiazoline-3-one et ses dérivés }
   - name: benzisothiazolinone
     cas: { 2634-33-5: clp }
     synonyms: ['1,2-benzisothiazol-3(2H)-one', benzisothiazoline-3-one, BIT]
-    classes: [skin-sensitisers, respiratory-sensitisers, pesticides]
+    classes: [skin-sensitisers, respiratory-sensitisers]
     links: { RG-65: Benzisothiazoline-3-one, RG-66: benzisothiazoline-3-one et ses dérivés }
   - name: butylbenzisothiazolinone
     cas: { 4299-07-4: clp }
     synonyms: [BBIT, '2-n-butyl-benzo[d]isothiazol-3-one']
-    classes: [skin-sensitisers, pesticides]
+    classes: [skin-sensitisers]
     links: { RG-66: benzisothiazoline-3-one et ses dérivés }
   - name: méthylisothiazolinone
     cas: { 2682-20-4: clp }
     synonyms: [MIT, 2-méthyl-2H-isothiazol-3-one]
-    classes: [skin-sensitisers, pesticides]
+    classes: [skin-sensitisers]
   - name: méthylchloroisothiazolinone
     cas: { 26172-55-4: sandre }
     synonyms: [chlorométhylisothiazolinone, CMIT, 5-chloro-2-méthyl-2H-isothiazol-3-one]
-    classes: [skin-sensitisers, pesticides]
+    classes: [skin-sensitisers]
   - name: mélange CMIT/MIT
     cas: { 55965-84-9: clp }
     synonyms: [CMIT/MIT, MCI/MI, Kathon CG]
-    classes: [skin-sensitisers, pesticides]
+    classes: [skin-sensitisers]
   - name: octylisothiazolinone
     cas: { 26530-20-1: clp }
     synonyms: [OIT, octhilinone, 2-octyl-2H-isothiazol-3-one]
-    classes: [skin-sensitisers, pesticides]
+    classes: [skin-sensitisers]
   - name: dichlorooctylisothiazolinone
     cas: { 64359-81-5: clp }
     synonyms: [DCOIT]
-    classes: [skin-sensitisers, pesticides]
+    classes: [skin-sensitisers]
   - name: chlorocrésol
     cas: { 59-50-7: clp }
     synonyms: [4-chloro-3-méthylphénol]
-    classes: [skin-sensitisers, pesticides]
+    classes: [skin-sensitisers]
   - name: méthyldibromoglutaronitrile
     cas: { 35691-65-7: clp }
     synonyms: [MDBGN]
-    classes: [skin-sensitisers, pesticides]
+    classes: [skin-sensitisers]

@@ -48,3 +48,7 @@ entries:
     cas: { 109-87-5: pubchem }
     synonyms: [diméthoxyméthane]
     classes: [ether-solvents]
+  - name: oxyde de propylène
+    cas: { 75-56-9: clp }
+    synonyms: ['1,2-époxypropane', propylene oxide]
+    classes: [ether-solvents]

@@ -66,10 +66,10 @@ entries:
   - name: hexahydro-1,3,5-tris(hydroxyéthyl)triazine
     cas: { 4719-04-4: clp }
     synonyms: [HHT, Grotan BK]
-    classes: [formaldehyde-releasers, skin-sensitisers, pesticides]
+    classes: [formaldehyde-releasers, skin-sensitisers]
   - name: N,N'-méthylènebismorpholine
     cas: { 5625-90-1: clp }
-    classes: [formaldehyde-releasers, skin-sensitisers, pesticides]
+    classes: [formaldehyde-releasers, skin-sensitisers]
   - name: hydroxyméthylglycinate de sodium
     cas: { 70161-44-3: clp }
     synonyms: [sodium hydroxymethylglycinate]
@@ -90,8 +90,8 @@ entries:
   - name: bronopol
     cas: { 52-51-7: clp }
     synonyms: ['2-bromo-2-nitropropane-1,3-diol']
-    classes: [formaldehyde-releasers, skin-sensitisers, pesticides]
+    classes: [formaldehyde-releasers, skin-sensitisers]
   - name: 3,3'-méthylènebis(5-méthyloxazolidine)
     cas: { 66204-44-2: tsca }
     synonyms: [MBO]
-    classes: [formaldehyde-releasers, skin-sensitisers, pesticides]
+    classes: [formaldehyde-releasers, skin-sensitisers]

@@ -9,7 +9,7 @@ entries:
     synonyms: [hydrazinobenzène]
     classes: [skin-sensitisers, respiratory-sensitisers]
     links: { RG-50: phénylhydrazine }
-  - name: sels de phénylhydrazine
+  - name: phénylhydrazine (sels)
     cas: { 59-88-1: clp, 27140-08-5: clp, 52033-74-6: clp }
     synonyms: [chlorhydrate de phénylhydrazine, sulfate de phénylhydrazine]
     classes: [skin-sensitisers]

@@ -6,13 +6,21 @@ classes:
       RG-65: Farines de céréales
       RG-66: utilisations de farines
       RG-66bis: l'utilisation des farines
-      RA-45: [ensachage de la farine, de tous produits]
+      RA-45:
+        [
+          ensachage de la farine,
+          "Manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits",
+        ]
   - id: cereal-grains
     label: grains de céréales
     links:
       RG-66: Broyage des grains de céréales alimentaires
       RG-66bis: broyage des grains de céréales
-      RA-45: [graines de céréales alimentaires, de tous produits]
+      RA-45:
+        [
+          graines de céréales alimentaires,
+          "Manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits",
+        ]
   - id: plant-dusts
     label: poussières végétales
     links: { RG-66: Exposition à des poussières végétales }
@@ -132,13 +140,21 @@ entries:
     links:
       RG-66: pollens et spores
       RG-66bis: champignons comestibles
-      RA-45: [culture des champignons de couche, de tous produits]
+      RA-45:
+        [
+          culture des champignons de couche,
+          "Manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits",
+        ]
   - name: moisissures
     synonyms: [spores de moisissures, spores fongiques, actinomycètes]
     links:
       RG-66: pollens et spores
       RG-66bis: spores de moisissures ou à des actinomycètes
-      RA-45: [particules végétales moisies, de tous produits]
+      RA-45:
+        [
+          particules végétales moisies,
+          "Manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits",
+        ]
   - name: pollens
     synonyms: [pollen de graminées]
     classes: [respiratory-sensitisers]

@@ -19,6 +19,10 @@ entries:
     synonyms: [accélérateurs de vulcanisation, gants en caoutchouc, gants nitrile]
     classes: [skin-sensitisers]
     links: { RG-65: [Mercapto-benzothiazole, Sulfure de tétraméthyl-thiurame, Dithiocarbamates] }
+  - name: thiurames
+    synonyms: [thiurams, thiuram mix]
+    classes: [skin-sensitisers]
+    links: { RG-65: Sulfure de tétraméthyl-thiurame }
   - name: mercaptobenzothiazole
     cas: { 149-30-4: clp }
     synonyms: [2-mercaptobenzothiazole, MBT, benzothiazole-2-thiol]

@@ -61,3 +61,10 @@ entries:
       RA-48: 'des peintures, des colles, des vernis'
       RG-59: avec des produits contenant de l'hexane
       RA-41: avec des produits contenant de l'hexane
+  - name: encre solvantée
+    synonyms: [encre d'imprimerie, encre de sérigraphie]
+    links:
+      RG-84: 'Préparation, emploi, manipulation des solvants'
+      RA-48: des encres
+      RG-4bis: "encres, colles, produits d'entretien renfermant du benzène, du toluène et des xylènes"
+      RA-19bis: "encres, produits d'entretien contenant du benzène, du toluène, des xylènes"

@@ -2,7 +2,14 @@ families: [organic-dusts]
 classes:
   - id: wood-dusts
     label: poussières de bois
-    links: { RG-47: poussières de bois, RA-36: poussières de bois, RA-45: poussières de bois }
+    links:
+      RG-47: poussières de bois
+      RA-36: poussières de bois
+      RA-45:
+        [
+          poussières de bois,
+          "Manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits",
+        ]
 entries:
   - name: poussières de bois
     synonyms: [bois, sciure, sciure de bois, copeaux de bois, wood dust]
