@@ -97,14 +97,10 @@ entries:
     links: { RG-4: Leucémies aiguës, RA-19: Leucémies aiguës }
   - label: leucémie aiguë myéloïde
     synonyms:
-      [
-        LAM,
-        LMA,
-        leucémie myéloïde aiguë,
-        leucémie aiguë myéloblastique,
-        AML,
-        acute myeloid leukaemia,
-      ]
+      [LMA, leucémie myéloïde aiguë, leucémie aiguë myéloblastique, AML, acute myeloid leukaemia]
+    classes: [leukaemias-of-any-type]
+    links: { RG-4: Leucémies aiguës myéloblastique, RA-19: Leucémies aiguës myéloblastiques }
+  - label: LAM
     classes: [leukaemias-of-any-type]
     links: { RG-4: Leucémies aiguës myéloblastique, RA-19: Leucémies aiguës myéloblastiques }
   - label: leucémie aiguë lymphoblastique
@@ -119,14 +115,14 @@ entries:
     classes: [leukaemias-of-any-type, myeloproliferative-neoplasms]
     links: { RG-99: Leucémie myéloïde chronique }
     main:
-      label: leucémie myéloïde chronique (LMC) désignée par son nom
+      label: leucémie myéloïde chronique (LMC) expressément désignée
       tables: [RG-99]
   - label: leucémie lymphoïde chronique
     synonyms: [LLC, leucémie lymphocytaire chronique, CLL, chronic lymphocytic leukaemia]
     classes: [leukaemias-of-any-type]
     links: { RA-59: leucémie lymphoïde chronique }
     main:
-      label: leucémie lymphoïde chronique (LLC) désignée par son nom
+      label: leucémie lymphoïde chronique (LLC) expressément désignée
       tables: [RA-59]
   - label: syndrome myélodysplasique
     synonyms: [SMD, myélodysplasie, myelodysplastic syndrome]

@@ -54,9 +54,7 @@ entries:
       tables: [RG-57, RA-39]
   - label: pouce
     synonyms: [mal au pouce, douleur au pouce, thumb]
-    links:
-      RG-57: tendons fléchisseurs ou extenseurs de la main et des doigts
-      RA-39: tendons fléchisseurs ou extenseurs de la main et des doigts
+    links: { RG-57: Poignet - Main et doigt, RA-39: Poignet - Main et doigt }
   - label: bras
     synonyms: [membre supérieur, mal au bras, douleur au bras, upper limb]
     links:
@@ -257,13 +255,13 @@ entries:
     synonyms: [oculaire, ophtalmologique, eye]
     classes: [conjunctivitis, keratitis, visual-impairment, other-eye-diseases]
     main:
-      label: 'yeux : affections oculaires seules visées par le tableau'
+      label: 'yeux : tableau consacré aux affections oculaires'
       tables: [RG-23, RG-71, RG-71bis, RG-80, RG-93]
   - label: œil
     synonyms: [globe oculaire]
     classes: [conjunctivitis, keratitis, visual-impairment, other-eye-diseases]
     main:
-      label: 'œil : affections oculaires seules visées par le tableau'
+      label: 'œil : tableau consacré aux affections oculaires'
       tables: [RG-23, RG-71, RG-71bis, RG-80, RG-93]
   - label: nez
     synonyms: [nasal, fosses nasales, nose]
@@ -318,7 +316,7 @@ entries:
     synonyms: [appareil digestif, estomac, ventre, digestive tract]
     classes: [digestive-disorders]
   - label: rein
-    synonyms: [rénal, kidney]
+    synonyms: [rénal, mal aux reins, kidney]
     classes: [kidney-diseases]
     links: { RG-101: Cancer primitif du rein }
   - label: vessie

@@ -142,7 +142,7 @@ entries:
       RA-47ter: Cancer primitif de l'ovaire
       RA-61: Cancer de la prostate
   - label: cancer du poumon
-    synonyms: [tumeur du poumon, tumeur pulmonaire, lung cancer]
+    synonyms: [tumeur du poumon, tumeur pulmonaire]
     classes: [lung-cancers]
     main:
       label: cancer du poumon après inhalation de poussières d'amiante
@@ -165,6 +165,11 @@ entries:
     classes: [lung-cancers]
     main:
       label: cancer pulmonaire après inhalation de poussières d'amiante
+      tables: [RG-30bis, RA-47bis]
+  - label: lung cancer
+    classes: [lung-cancers]
+    main:
+      label: lung cancer after inhaling asbestos dust
       tables: [RG-30bis, RA-47bis]
   - label: adénocarcinome pulmonaire
     synonyms: [adénocarcinome bronchique, adénocarcinome du poumon, lung adenocarcinoma]
@@ -221,6 +226,12 @@ entries:
         urinary tract cancer,
       ]
     classes: [urinary-tract-cancers]
+  - label: polype de la vessie
+    synonyms: [polype vésical, tumeur papillaire de la vessie, bladder polyp]
+    links:
+      RG-15ter: "Tumeur primitive de l'épithélium urinaire (vessie, voies excrétrices supérieures)"
+      RG-16bis: "Tumeur primitive de l'épithélium urinaire (vessie, voies excrétrices supérieures)"
+      RA-35bis: "Tumeur primitive de l'épithélium urinaire (vessie, voies excrétrices supérieures)"
   - label: cancer du rein
     synonyms:
       [

@@ -76,7 +76,7 @@ classes:
 
 entries:
   - label: surdité
-    synonyms: [sourd, surdité de perception, surdité neurosensorielle, deafness]
+    synonyms: [surdité de perception, surdité neurosensorielle, deafness]
     classes: [hearing-loss]
     main:
       label: surdité de perception provoquée par les bruits lésionnels
@@ -96,14 +96,7 @@ entries:
       tables: [RG-42, RA-46]
   - label: perte d'audition
     synonyms:
-      [
-        perte auditive,
-        baisse d'audition,
-        baisse auditive,
-        perte de l'ouïe,
-        malentendant,
-        hearing loss,
-      ]
+      [perte auditive, baisse d'audition, baisse auditive, perte de l'ouïe, difficulté à entendre]
     classes: [hearing-loss]
     main:
       label: "perte d'audition, baisse d'audition ou perte auditive par les bruits lésionnels"
@@ -114,6 +107,17 @@ entries:
     links: { RG-26: hyperacousie, RA-23: hyperacousie }
     main:
       label: troubles de l'audition ou troubles auditifs provoqués par les bruits lésionnels
+      tables: [RG-42, RA-46]
+  - label: sourd
+    synonyms: [malentendant]
+    classes: [hearing-loss]
+    main:
+      label: sourd ou malentendant du fait de bruits lésionnels
+      tables: [RG-42, RA-46]
+  - label: hearing loss
+    classes: [hearing-loss]
+    main:
+      label: hearing loss or deafness caused by harmful noise
       tables: [RG-42, RA-46]
   - label: traumatisme sonore chronique
     synonyms: [traumatisme acoustique chronique, noise-induced hearing loss]

@@ -137,7 +137,8 @@ entries:
       label: infections nosocomiales contractées par le personnel
       tables: [RG-76]
   - label: Covid-19
-    synonyms: [Covid, coronavirus, SARS-CoV-2, SRAS-CoV-2, séquelles du Covid]
+    synonyms:
+      [Covid, coronavirus, SARS-CoV-2, SRAS-CoV-2, séquelles du Covid, Covid long, long Covid]
     classes: [covid]
   - label: hépatite virale
     synonyms: [viral hepatitis]
@@ -146,10 +147,12 @@ entries:
     synonyms: [VHA, virus de l'hépatite A, hépatite virale A, hepatitis A]
     links: { RG-45: Hépatites à virus A, RA-33: Hépatites à virus A }
   - label: hépatite B
-    synonyms: [VHB, HBV, virus de l'hépatite B, hépatite virale B, hepatitis B]
+    synonyms:
+      [VHB, HBV, virus de l'hépatite B, hépatite virale B, hépatite B chronique, hepatitis B]
     links: { RG-45: Hépatites à virus B, RA-33: Hépatites à virus B }
   - label: hépatite C
-    synonyms: [VHC, HCV, virus de l'hépatite C, hépatite virale C, hepatitis C]
+    synonyms:
+      [VHC, HCV, virus de l'hépatite C, hépatite virale C, hépatite C chronique, hepatitis C]
     links: { RG-45: Hépatites à virus C, RA-33: Hépatites à virus C }
   - label: hépatite D
     synonyms: [VHD, HDV, hépatite delta, virus de l'hépatite D, hépatite virale D, hepatitis D]

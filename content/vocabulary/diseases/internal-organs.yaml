@@ -234,6 +234,19 @@ entries:
       RA-12: Néphrite azotémique
       RA-21: Néphropathies tubulaires régressant après l'arrêt de l'exposition
       RA-56: insuffisance rénale aiguë
+  - label: insuffisance rénale chronique
+    synonyms: [maladie rénale chronique, chronic kidney disease]
+    links:
+      RG-1: néphropathie
+      RG-2: Néphrite azotémique
+      RG-24: néphrite
+      RG-45: néphropathie
+      RG-61: néphropathie
+      RA-6: néphrite
+      RA-12: Néphrite azotémique
+      RA-18: néphropathie
+      RA-33: néphropathie
+      RA-42: néphropathie
   - label: néphrite
     synonyms: [nephritis]
     links:

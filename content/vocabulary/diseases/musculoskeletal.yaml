@@ -17,7 +17,7 @@ classes:
     label: atteintes des tendons
     links:
       RG-57: [tendinopathie, tendinite, ténosynovite]
-      RA-39: [tendinopathie, tendinite, ténosynovite]
+      RA-39: [tendinopathie, épicondylite, épitrochléite, tendinite, ténosynovite]
   - id: rotator-cuff
     label: atteintes de la coiffe des rotateurs
     links: { RG-57: coiffe des rotateurs, RA-39: tendinopathie de la coiffe des rotateurs }
@@ -211,14 +211,14 @@ entries:
   - label: hygroma
     synonyms: [bursite, bursopathie, inflammation des bourses séreuses, bursitis]
     links: { RG-57: hygroma, RA-39: [hygromas, hygroma] }
-  - label: hygroma du coude
-    synonyms: [bursite du coude, bursite olécranienne, olecranon bursitis]
-    links: { RG-57: zones d'appui du coude, RA-39: zones d'appui du coude }
-  - label: hygroma du genou
-    synonyms: [bursite du genou, bursite prérotulienne, bursite prépatellaire, prepatellar bursitis]
+  - label: bursite olécranienne
+    synonyms: [olecranon bursitis]
+    links: { RG-57: zones d'appui du coude, RA-39: [hygromas, hygroma] }
+  - label: bursite prérotulienne
+    synonyms: [bursite prépatellaire, prepatellar bursitis]
     links:
       RG-57: [Hygroma aigu du genou, Hygroma chronique du genou]
-      RA-39: [zones d'appui du genou, appui prolongé sur le genou]
+      RA-39: [hygromas, hygroma]
   - label: compression du nerf cubital
     synonyms:
       [
@@ -306,20 +306,9 @@ entries:
       RG-69: troubles prolongés de la sensibilité
       RA-29: troubles prolongés de la sensibilité
       RA-39: [compression du nerf cubital, Syndrome du canal carpien, Syndrome de la loge de Guyon]
-  - label: tendinite du poignet
-    synonyms:
-      [
-        tendinite de la main,
-        tendinite des doigts,
-        tendinite du pouce,
-        tendinopathie du poignet,
-        tendinite des fléchisseurs,
-        tendinite des extenseurs,
-        wrist tendinitis,
-      ]
-    links:
-      RG-57: [Tendinite, Ténosynovite]
-      RA-39: tendons fléchisseurs ou extenseurs de la main et des doigts
+  - label: tendinite des fléchisseurs
+    synonyms: [tendinite des extenseurs, flexor tendinitis]
+    links: { RG-57: [Tendinite, Ténosynovite], RA-39: Poignet main et doigt }
   - label: ténosynovite
     synonyms: [inflammation de la gaine du tendon, tenosynovitis]
     links: { RG-57: Ténosynovite, RA-39: Ténosynovite }
@@ -462,7 +451,7 @@ entries:
       RA-57: radiculalgie crurale par hernie discale
       RA-57bis: radiculalgie crurale par hernie discale
   - label: lombalgie
-    synonyms: [lombalgie chronique, douleur lombaire, lumbago, low back pain]
+    synonyms: [lombalgie chronique, douleur lombaire, lumbago, tour de reins, low back pain]
     classes: [lumbar-disc-herniation]
   - label: mal de dos
     synonyms:
@@ -473,11 +462,22 @@ entries:
         mal en bas du dos,
         problème de dos,
         rachialgie,
+        dorsalgie,
         backache,
+        back pain,
       ]
     classes: [lumbar-disc-herniation]
+  - label: mal aux reins
+    classes: [lumbar-disc-herniation]
   - label: discopathie lombaire
-    synonyms: [discopathie, discopathie dégénérative, disque intervertébral, lumbar disc disease]
+    synonyms:
+      [
+        discopathie,
+        discopathie dégénérative,
+        disque intervertébral,
+        protrusion discale,
+        lumbar disc disease,
+      ]
     classes: [lumbar-disc-herniation]
   - label: radiculalgie
     synonyms: [radiculopathie, douleur radiculaire, radiculite, radiculopathy]

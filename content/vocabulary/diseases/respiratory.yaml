@@ -174,10 +174,15 @@ classes:
 
 entries:
   - label: asthme
-    synonyms: [crise d'asthme, asthmatique, asthma, occupational asthma]
+    synonyms: [crise d'asthme, asthmatique]
     classes: [asthma]
     main:
       label: asthme et rhinite de mécanisme allergique
+      tables: [RG-66, RA-45]
+  - label: asthma
+    classes: [asthma]
+    main:
+      label: asthma and rhinitis of allergic origin
       tables: [RG-66, RA-45]
   - label: asthme allergique
     synonyms: [allergic asthma]
@@ -189,10 +194,15 @@ entries:
     synonyms: [bronchospasme, respiration sifflante, hyperréactivité bronchique, wheezing]
     classes: [asthma]
   - label: rhinite
-    synonyms: [nez qui coule, nez bouché, éternuements, rhinorrhée, rhinitis]
+    synonyms: [nez qui coule, nez bouché, éternuements, rhinorrhée]
     classes: [allergic-rhinitis, irritant-rhinitis]
     main:
       label: rhinite et asthme de mécanisme allergique
+      tables: [RG-66, RA-45]
+  - label: rhinitis
+    classes: [allergic-rhinitis, irritant-rhinitis]
+    main:
+      label: rhinitis and asthma of allergic origin
       tables: [RG-66, RA-45]
   - label: rhinite allergique
     synonyms:
@@ -276,7 +286,7 @@ entries:
     links: { RG-66bis: bagasse de la canne à sucre, RA-45: particules végétales moisies }
   - label: subérose
     synonyms: [suberosis]
-    links: { RG-66bis: liège, RA-45: particules végétales moisies }
+    links: { RG-66bis: 'malt, paprika, liège', RA-45: particules végétales moisies }
   - label: poumon des humidificateurs
     synonyms: [maladie des climatiseurs, humidifier lung]
     links: { RG-66bis: climatisée ou humidifiée par dispositif central }
@@ -284,7 +294,7 @@ entries:
     synonyms: [pneumoconiosis]
     classes: [pneumoconioses]
     main:
-      label: pneumoconioses désignées sous ce nom
+      label: pneumoconioses expressément désignées
       tables: [RG-25, RA-22]
   - label: silicose
     synonyms: [silicotique, silicosis]
@@ -377,7 +387,7 @@ entries:
     synonyms: [pneumopathie infectieuse, pneumonia]
     classes: [lung-infections]
     main:
-      label: pneumonies désignées sous ce nom
+      label: pneumonies expressément désignées
       tables: [RG-76, RG-92, RA-55]
   - label: infection pulmonaire
     synonyms: [infection respiratoire, infection du poumon, lung infection]

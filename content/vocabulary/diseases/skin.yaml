@@ -150,7 +150,7 @@ classes:
 
 entries:
   - label: eczéma
-    synonyms: [lésions eczématiformes, dermite eczématiforme, eczéma chronique, eczéma des mains]
+    synonyms: [lésions eczématiformes, dermite eczématiforme]
     classes: [eczema]
     main:
       label: eczéma de mécanisme allergique
@@ -172,10 +172,27 @@ entries:
       label: eczéma allergique ou dermatite allergique de contact
       tables: [RG-65, RA-44]
   - label: dermatite de contact
-    synonyms: [dermite de contact, contact dermatitis]
+    synonyms: [dermite de contact]
     classes: [eczema, irritant-dermatitis]
     main:
       label: dermite de contact ou dermatite de contact allergique
+      tables: [RG-65, RA-44]
+  - label: contact dermatitis
+    classes: [eczema, irritant-dermatitis]
+    main:
+      label: contact dermatitis of allergic origin
+      tables: [RG-65, RA-44]
+  - label: eczéma des mains
+    synonyms: [allergie des mains, dermatite des mains, hand eczema]
+    classes: [eczema]
+    main:
+      label: allergie des mains ou dermatite des mains de type eczéma
+      tables: [RG-65, RA-44]
+  - label: eczéma chronique
+    synonyms: [chronic eczema]
+    classes: [eczema]
+    main:
+      label: eczéma chronique de mécanisme allergique
       tables: [RG-65, RA-44]
   - label: dermatite
     synonyms: [inflammation de la peau, dermatitis]
@@ -208,6 +225,9 @@ entries:
   - label: sécheresse de la peau
     synonyms: [peau sèche, xérose cutanée, dry skin]
     links: { RG-84: 'Dermites, conjonctivites irritatives', RA-48: dessiccation de la peau }
+  - label: crevasses
+    synonyms: [gerçures, chapped skin]
+    classes: [irritant-dermatitis]
   - label: démangeaisons
     synonyms: [prurit, peau qui gratte, itching]
     classes: [eczema, contact-urticaria]
@@ -222,7 +242,7 @@ entries:
       label: éruption cutanée eczématiforme de mécanisme allergique
       tables: [RG-65, RA-44]
   - label: urticaire
-    synonyms: [hives, urticaria]
+    synonyms: [urticaria]
     classes: [contact-urticaria]
     links: { RG-45: urticaire, RA-33: urticaire }
     main:

@@ -33,7 +33,15 @@ entries:
     synonyms: [RPS, souffrance au travail, souffrance psychique, charge mentale, psychosocial risks]
   - label: dépression réactionnelle
     synonyms:
-      [syndrome anxio-dépressif, état anxio-dépressif, trouble de l'adaptation, reactive depression]
+      [
+        dépression professionnelle,
+        dépression liée au travail,
+        dépression au travail,
+        syndrome anxio-dépressif,
+        état anxio-dépressif,
+        trouble de l'adaptation,
+        reactive depression,
+      ]
   - label: trouble anxieux généralisé
     synonyms: [anxiété généralisée, generalised anxiety disorder]
   - label: troubles du sommeil
@@ -63,6 +71,7 @@ entries:
         douleur au cou,
         mal aux cervicales,
         douleur cervicale,
+        nuque,
         mal à la nuque,
         rachis cervical,
         torticolis,
@@ -90,6 +99,8 @@ entries:
     synonyms: [rhizarthrose, arthrose trapézo-métacarpienne, thumb osteoarthritis]
   - label: arthrose des doigts
     synonyms: [arthrose digitale, arthrose de la main, hand osteoarthritis]
+  - label: arthrose du poignet
+    synonyms: [wrist osteoarthritis]
   - label: arthrose de l'épaule
     synonyms:
       [
@@ -203,6 +214,8 @@ entries:
     synonyms: [Crohn, rectocolite hémorragique, Crohn's disease]
   - label: nodules des cordes vocales
     synonyms: [nodules vocaux, polype des cordes vocales, vocal cord nodules]
+  - label: sinusite
+    synonyms: [sinusite chronique, sinusitis]
   - label: dysphonie
     synonyms: [troubles de la voix, extinction de voix, aphonie, forçage vocal, dysphonia]
   - label: fatigue visuelle
