@@ -255,6 +255,11 @@ classes:
     links:
       RG-14: travaux de désherbage
       RA-13: travaux de désherbage
+  - id: arsenical-vine-treatment
+    label: anciens traitements arsenicaux de la vigne
+    links:
+      RG-20: emploi de pesticides arsenicaux
+      RA-10: traitements anticryptogamiques de la vigne
   - id: wood-preservatives
     label: produits de préservation du bois
     links:

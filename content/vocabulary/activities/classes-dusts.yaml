@@ -122,7 +122,7 @@ classes:
     links:
       RG-19: travaux effectués dans les mines, carrières
       RG-23: travaux exécutés dans les mines
-      RG-28: travaux souterrains
+      RG-28: travaux souterrains effectués à des températures égales ou supérieures à 20 °C
       RG-46: travaux en mines souterraines
       RG-77: travaux en mines souterraines
   - id: coal-mining

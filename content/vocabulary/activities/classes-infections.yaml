@@ -14,6 +14,9 @@ classes:
       RG-80: personnel de soins et assimilé
       RG-100: personnel de soins et assimilé
       RA-33: travaux exposant aux produits biologiques d'origine humaine
+  - id: residential-care-staff
+    label: soins aux personnes âgées ou handicapées
+    links:
       RA-60: personnel administratif, de soins et assimilé
   - id: outpatient-care-staff
     label: soins hors de l'hôpital
@@ -45,17 +48,13 @@ classes:
   - id: care-service-staff
     label: personnel de service des établissements de soins
     links:
-      RG-40: de laboratoire, d'entretien, de service
+      RG-40: d'entretien, de service
       RG-45:
         [
           "actes de soins, d'hygiène, d'entretien",
           produits biologiques d'origine humaine et aux objets contaminés,
         ]
-      RG-76:
-        [
-          "de service, d'entretien ou de services sociaux",
-          "de laboratoire, d'entretien, de service",
-        ]
+      RG-76: ["de service, d'entretien ou de services sociaux", "d'entretien, de service"]
       RG-80: de service et d'entretien
       RG-100: de service, d'entretien, administratif ou de services sociaux
       RA-33: produits biologiques d'origine humaine et aux objets contaminés
@@ -126,6 +125,11 @@ classes:
     links:
       RG-19: les tranchées, les tunnels, les galeries, les souterrains
       RA-5: les tranchées, les tunnels, les galeries, les souterrains
+  - id: waterway-maintenance
+    label: entretien des milieux aquatiques
+    links:
+      RG-19: entretien des cours d'eau, canaux, marais, étangs et lacs
+      RA-5: entretien des cours d'eau, canaux, marais, étangs et lacs
   - id: boats-and-ports
     label: travail sur les bateaux et dans les ports
     links:
@@ -254,7 +258,6 @@ classes:
   - id: forests
     label: présence habituelle en forêt
     links:
-      RG-19: forêt, bois, bocage, steppe ou lande
       RG-53: travaux effectués en forêt de manière habituelle
       RG-96: travaux exposant au contact de rongeurs
       RA-5bis: forêt, bois, bocage, steppe ou lande

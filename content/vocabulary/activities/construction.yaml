@@ -2,17 +2,7 @@
 
 entries:
   - label: BTP
-    synonyms:
-      [
-        bâtiment,
-        chantier,
-        bâtiment et travaux publics,
-        ouvrier du bâtiment,
-        ouvrière du bâtiment,
-        ouvrier du BTP,
-        artisan du bâtiment,
-        construction worker,
-      ]
+    synonyms: [ouvrier du BTP, bâtiment et travaux publics]
     classes:
       [
         cement-on-site,
@@ -30,19 +20,52 @@ entries:
         lead-paint,
       ]
     main:
-      label: 'BTP, bâtiment, chantier : expositions principales'
+      label: 'BTP, ouvrier du BTP, bâtiment et travaux publics : expositions principales'
+      tables: [RG-8, RG-30, RG-42, RG-57, RG-79, RG-98, RA-14, RA-39, RA-46, RA-47, RA-53, RA-57bis]
+  - label: bâtiment
+    synonyms: [ouvrier du bâtiment, ouvrière du bâtiment, construction worker]
+    classes:
+      [
+        cement-on-site,
+        formwork-oil,
+        silica-construction,
+        asbestos-cutting,
+        jackhammers,
+        earthmoving-machines,
+        upper-limb-movements,
+        kneeling,
+        loads-construction,
+        construction-sites,
+        wood-dust,
+        solvent-coatings,
+        lead-paint,
+      ]
+    main:
+      label: 'bâtiment, ouvrier du bâtiment, ouvrière du bâtiment : expositions principales'
+      tables: [RG-8, RG-30, RG-42, RG-57, RG-79, RG-98, RA-14, RA-39, RA-46, RA-47, RA-53, RA-57bis]
+  - label: chantier
+    synonyms: [ouvrier de chantier]
+    classes:
+      [
+        cement-on-site,
+        formwork-oil,
+        silica-construction,
+        asbestos-cutting,
+        jackhammers,
+        earthmoving-machines,
+        upper-limb-movements,
+        kneeling,
+        loads-construction,
+        construction-sites,
+        wood-dust,
+        solvent-coatings,
+        lead-paint,
+      ]
+    main:
+      label: 'chantier, ouvrier de chantier : expositions principales'
       tables: [RG-8, RG-30, RG-42, RG-57, RG-79, RG-98, RA-14, RA-39, RA-46, RA-47, RA-53, RA-57bis]
   - label: travaux publics
-    synonyms:
-      [
-        TP,
-        génie civil,
-        ouvrier des travaux publics,
-        ouvrier TP,
-        VRD,
-        ouvrier VRD,
-        civil engineering,
-      ]
+    synonyms: [TP, génie civil, VRD, civil engineering]
     classes:
       [
         cement-on-site,
@@ -59,7 +82,27 @@ entries:
         road-binders,
       ]
     main:
-      label: 'travaux publics, TP, génie civil : expositions principales'
+      label: 'travaux publics, TP, génie civil, VRD : expositions principales'
+      tables: [RG-25, RG-42, RG-57, RG-69, RG-97, RG-98, RA-22, RA-29, RA-39, RA-46, RA-57]
+  - label: ouvrier des travaux publics
+    synonyms: [ouvrier TP, ouvrier VRD]
+    classes:
+      [
+        cement-on-site,
+        formwork-oil,
+        silica-construction,
+        asbestos-cutting,
+        jackhammers,
+        earthmoving-machines,
+        upper-limb-movements,
+        kneeling,
+        loads-public-works,
+        construction-sites,
+        trenches,
+        road-binders,
+      ]
+    main:
+      label: 'ouvrier des travaux publics, ouvrier TP, ouvrier VRD : expositions principales'
       tables: [RG-25, RG-42, RG-57, RG-69, RG-97, RG-98, RA-22, RA-29, RA-39, RA-46, RA-57]
   - label: gros œuvre
     synonyms: [ouvrier du gros œuvre]
@@ -76,7 +119,7 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'gros œuvre : expositions principales'
+      label: 'gros œuvre, ouvrier du gros œuvre : expositions principales'
       tables: [RG-8, RG-25, RG-42, RG-57, RG-79, RG-98, RA-14, RA-22, RA-39, RA-46, RA-53, RA-57bis]
   - label: second œuvre
     synonyms: [rénovation, ouvrier du second œuvre]
@@ -94,11 +137,10 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'second œuvre : expositions principales'
+      label: 'second œuvre, rénovation, ouvrier du second œuvre : expositions principales'
       tables: [RG-30, RG-57, RG-69, RG-79, RG-98, RA-29, RA-39, RA-47, RA-53, RA-57bis]
   - label: maçon
-    synonyms:
-      [maçonne, maçonnerie, aide-maçon, maçon VRD, maçon coffreur, briqueteur, mason, bricklayer]
+    synonyms: [maçonne, maçonnerie, aide-maçon, briqueteur, mason, bricklayer]
     classes:
       [
         cement-on-site,
@@ -112,7 +154,7 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'maçon, maçonne, maçonnerie : expositions principales'
+      label: 'maçon, maçonne, maçonnerie, aide-maçon, briqueteur : expositions principales'
       tables: [RG-8, RG-25, RG-57, RG-69, RG-79, RG-98, RA-14, RA-22, RA-29, RA-39, RA-53, RA-57bis]
   - label: manœuvre
     synonyms: [manœuvre de chantier, manœuvre du bâtiment, aide de chantier, labourer]
@@ -129,7 +171,7 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'manœuvre, manœuvre de chantier : expositions principales'
+      label: 'manœuvre, manœuvre de chantier, manœuvre du bâtiment, aide de chantier : expositions principales'
       tables: [RG-8, RG-57, RG-69, RG-79, RG-98, RA-14, RA-29, RA-39, RA-53, RA-57bis]
   - label: chef de chantier
     synonyms: [cheffe de chantier, chef d'équipe du bâtiment, site foreman]
@@ -202,7 +244,7 @@ entries:
       label: 'cimentier, cimentière : expositions principales'
       tables: [RG-8, RG-57, RG-98, RA-14, RA-39, RA-57bis]
   - label: carreleur
-    synonyms: [carreleuse, carrelage, pose de carrelage, carreleur-mosaïste, mosaïste, tiler]
+    synonyms: [carreleuse, carrelage, pose de carrelage, mosaïste, tiler]
     classes:
       [
         cement-on-site,
@@ -216,18 +258,10 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'carreleur, carreleuse, carrelage : expositions principales'
+      label: 'carreleur, carreleuse, pose de carrelage, mosaïste : expositions principales'
       tables: [RG-8, RG-25, RG-57, RG-79, RG-98, RA-14, RA-22, RA-39, RA-53, RA-57bis]
   - label: solier
-    synonyms:
-      [
-        solière,
-        moquettiste,
-        solier-moquettiste,
-        poseur de sols,
-        poseur de revêtements de sol,
-        floor layer,
-      ]
+    synonyms: [solière, moquettiste, floor layer]
     classes:
       [
         kneeling,
@@ -241,6 +275,22 @@ entries:
       ]
     main:
       label: 'solier, solière, moquettiste : expositions principales'
+      tables: [RG-30, RG-57, RG-79, RG-84, RG-98, RA-39, RA-47, RA-48, RA-53, RA-57bis]
+  - label: poseur de sols
+    synonyms: [poseur de revêtements de sol]
+    classes:
+      [
+        kneeling,
+        repeated-gripping,
+        loads-construction,
+        solvent-coatings,
+        epoxy-resins,
+        polyurethane-adhesives,
+        asbestos-cutting,
+        cement-on-site,
+      ]
+    main:
+      label: 'poseur de sols, poseur de revêtements de sol : expositions principales'
       tables: [RG-30, RG-57, RG-79, RG-84, RG-98, RA-39, RA-47, RA-48, RA-53, RA-57bis]
   - label: parqueteur
     synonyms:
@@ -302,15 +352,29 @@ entries:
       label: 'plaquiste, plâtrier-plaquiste : expositions principales'
       tables: [RG-30, RG-57, RG-69, RG-79, RG-98, RA-29, RA-39, RA-47, RA-53, RA-57bis]
   - label: peintre
-    synonyms:
+    synonyms: [peintre en bâtiment, travaux de peinture, painter]
+    classes:
       [
-        peintre en bâtiment,
-        peintre décorateur,
-        peintre décoratrice,
-        peintre-tapissier,
-        travaux de peinture,
-        painter,
+        upper-limb-movements,
+        kneeling,
+        climbing,
+        solvent-coatings,
+        benzene-coatings,
+        lead-paint,
+        polyurethane-coatings,
+        epoxy-resins,
+        acrylate-products,
+        asbestos-cutting,
+        sanders,
+        loads-construction,
       ]
+    links:
+      RG-15ter: travaux exposant aux amines aromatiques visées
+    main:
+      label: 'peintre, peintre en bâtiment, travaux de peinture : expositions principales'
+      tables: [RG-1, RG-57, RG-62, RG-65, RG-84, RG-98, RA-18, RA-39, RA-43, RA-44, RA-48, RA-57bis]
+  - label: peintre décorateur
+    synonyms: [peintre décoratrice]
     classes:
       [
         upper-limb-movements,
@@ -327,7 +391,7 @@ entries:
         loads-construction,
       ]
     main:
-      label: 'peintre, peintre en bâtiment : expositions principales'
+      label: 'peintre décorateur, peintre décoratrice : expositions principales'
       tables: [RG-1, RG-57, RG-62, RG-65, RG-84, RG-98, RA-18, RA-39, RA-43, RA-44, RA-48, RA-57bis]
   - label: façadier
     synonyms: [façadière, ravaleur, ravalement de façade, enduiseur, crépisseur]
@@ -346,7 +410,7 @@ entries:
       label: 'façadier, façadière, ravaleur : expositions principales'
       tables: [RG-8, RG-25, RG-57, RG-98, RA-14, RA-22, RA-39, RA-57bis]
   - label: couvreur
-    synonyms: [couvreuse, couvreur-zingueur, zingueur, travaux de toiture, roofer]
+    synonyms: [couvreuse, zingueur, toiture, roofer]
     classes:
       [
         kneeling,
@@ -360,7 +424,7 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'couvreur, couvreuse : expositions principales'
+      label: 'couvreur, couvreuse, zingueur, toiture : expositions principales'
       tables:
         [RG-1, RG-30, RG-30bis, RG-57, RG-79, RG-98, RA-18, RA-39, RA-47, RA-47bis, RA-53, RA-57bis]
   - label: étancheur
@@ -383,7 +447,7 @@ entries:
           'manipulation des goudrons, huiles et brais de houille',
         ]
     main:
-      label: 'étancheur, étancheuse : expositions principales'
+      label: 'étancheur, étancheuse, étanchéiste, étanchéité, asphalteur : expositions principales'
       tables: [RG-16, RG-16bis, RG-57, RG-79, RG-98, RA-35, RA-35bis, RA-39, RA-53, RA-57bis]
   - label: bardeur
     synonyms: [bardeuse, bardage, poseur de bardage]
@@ -400,8 +464,7 @@ entries:
       label: 'bardeur, bardeuse : expositions principales'
       tables: [RG-42, RG-57, RG-98, RA-39, RA-46, RA-57bis]
   - label: charpentier
-    synonyms:
-      [charpentière, charpenterie, charpentier-couvreur, constructeur d'ossatures, carpenter]
+    synonyms: [charpentière, charpenterie, carpenter]
     classes:
       [
         wood-dust,
@@ -416,7 +479,7 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'charpentier, charpentière : expositions principales'
+      label: 'charpentier, charpentière, charpenterie : expositions principales'
       tables:
         [RG-42, RG-47, RG-57, RG-69, RG-79, RG-98, RA-29, RA-36, RA-39, RA-46, RA-53, RA-57bis]
   - label: charpentier métallique
@@ -439,10 +502,10 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'charpentier métallique, monteur en charpente métallique : expositions principales'
+      label: 'charpentier métallique, monteur en charpente métallique, construction métallique, monteur de structures métalliques : expositions principales'
       tables: [RG-42, RG-57, RG-69, RG-98, RA-29, RA-39, RA-46, RA-57bis]
   - label: plombier
-    synonyms: [plombière, plomberie, plombier-chauffagiste, installateur sanitaire, plumber]
+    synonyms: [plombière, plomberie, installateur sanitaire, plumber]
     classes:
       [
         kneeling,
@@ -456,18 +519,11 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'plombier, plombière, plomberie : expositions principales'
+      label: 'plombier, plombière, plomberie, installateur sanitaire : expositions principales'
       tables:
         [RG-1, RG-30, RG-30bis, RG-57, RG-79, RG-98, RA-18, RA-39, RA-47, RA-47bis, RA-53, RA-57bis]
   - label: chauffagiste
-    synonyms:
-      [
-        technicien de chauffage,
-        installateur thermique,
-        dépanneur de chaudières,
-        entretien de chaudières,
-        heating engineer,
-      ]
+    synonyms: [installateur thermique, heating engineer]
     classes:
       [
         kneeling,
@@ -481,7 +537,38 @@ entries:
         hammer-drills,
       ]
     main:
-      label: 'chauffagiste, technicien de chauffage : expositions principales'
+      label: 'chauffagiste, installateur thermique : expositions principales'
+      tables:
+        [
+          RG-30,
+          RG-30bis,
+          RG-57,
+          RG-64,
+          RG-79,
+          RG-98,
+          RA-39,
+          RA-40,
+          RA-47,
+          RA-47bis,
+          RA-53,
+          RA-57bis,
+        ]
+  - label: entretien de chaudières
+    synonyms: [dépanneur de chaudières, technicien de chauffage]
+    classes:
+      [
+        kneeling,
+        upper-limb-movements,
+        loads-construction,
+        asbestos-maintenance,
+        soot-removal,
+        furnace-gases,
+        lead-solder,
+        cadmium-brazing,
+        hammer-drills,
+      ]
+    main:
+      label: 'entretien de chaudières, dépanneur de chaudières, technicien de chauffage : expositions principales'
       tables:
         [
           RG-30,
@@ -498,14 +585,7 @@ entries:
           RA-57bis,
         ]
   - label: frigoriste
-    synonyms:
-      [
-        climaticien,
-        technicien du froid,
-        installateur de climatisation,
-        technicien CVC,
-        refrigeration technician,
-      ]
+    synonyms: [climaticien, technicien du froid, technicien CVC, refrigeration technician]
     classes:
       [
         upper-limb-movements,
@@ -521,7 +601,7 @@ entries:
       RG-66: fréons
       RA-21: trichlorofluorométhane
     main:
-      label: 'frigoriste, climaticien : expositions principales'
+      label: 'frigoriste, climaticien, technicien du froid, technicien CVC : expositions principales'
       tables: [RG-27, RG-30, RG-57, RG-61, RG-66, RG-98, RA-39, RA-42, RA-47, RA-57bis]
   - label: électricien
     synonyms:
@@ -632,7 +712,7 @@ entries:
         wood-dust,
       ]
     main:
-      label: 'poseur de menuiseries, poseur de fenêtres : expositions principales'
+      label: 'poseur de menuiseries, poseur de fenêtres, poseur de fermetures, storiste, poseur de vérandas : expositions principales'
       tables: [RG-57, RG-69, RG-79, RG-98, RA-29, RA-39, RA-53, RA-57bis]
   - label: cuisiniste
     synonyms: [poseur de cuisines, monteur de meubles, kitchen fitter]
@@ -667,7 +747,7 @@ entries:
       tables: [RG-30, RG-57, RG-62, RA-39, RA-43, RA-47]
   - label: désamianteur
     synonyms: [désamianteuse, opérateur de désamiantage]
-    classes: [asbestos-removal, upper-limb-movements, loads-construction, grinding]
+    classes: [asbestos-removal, upper-limb-movements, loads-construction]
     main:
       label: 'désamianteur, désamianteuse : expositions principales'
       tables: [RG-30, RG-30bis, RG-30ter, RA-47, RA-47bis, RA-47ter]
@@ -687,7 +767,7 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'démolisseur, démolition : expositions principales'
+      label: 'démolisseur, déconstruction, ouvrier de démolition, curage de bâtiment : expositions principales'
       tables:
         [RG-25, RG-30, RG-42, RG-57, RG-69, RG-98, RA-22, RA-29, RA-39, RA-46, RA-47, RA-57bis]
   - label: diagnostiqueur immobilier
@@ -761,20 +841,10 @@ entries:
           'les tranchées, les tunnels, les galeries, les souterrains',
         ]
     main:
-      label: 'canalisateur, canalisatrice : expositions principales'
+      label: 'canalisateur, canalisatrice, poseur de canalisations, pose de canalisations : expositions principales'
       tables: [RG-19, RG-30, RG-57, RG-69, RG-79, RG-98, RA-5, RA-29, RA-39, RA-47, RA-53]
-  - label: ouvrier routier
-    synonyms:
-      [
-        travaux routiers,
-        applicateur d'enrobés,
-        constructeur de routes,
-        tireur au râteau,
-        goudronneur,
-        goudronnage,
-        pose d'enrobés,
-        road worker,
-      ]
+  - label: travaux routiers
+    synonyms: [ouvrier routier, constructeur de routes, road worker]
     classes:
       [
         road-binders,
@@ -788,18 +858,27 @@ entries:
     links:
       RG-19: construction et entretien des voies de circulation
     main:
-      label: "ouvrier routier, travaux routiers, applicateur d'enrobés : expositions principales"
+      label: 'travaux routiers, ouvrier routier, constructeur de routes : expositions principales'
+      tables: [RG-16, RG-16bis, RG-42, RG-57, RG-97, RG-98, RA-35, RA-35bis, RA-39, RA-46, RA-57]
+  - label: applicateur d'enrobés
+    synonyms: [tireur au râteau, goudronneur, goudronnage]
+    classes:
+      [
+        road-binders,
+        jackhammers,
+        earthmoving-machines,
+        silica-construction,
+        upper-limb-movements,
+        loads-public-works,
+        construction-sites,
+      ]
+    links:
+      RG-19: construction et entretien des voies de circulation
+    main:
+      label: "applicateur d'enrobés, tireur au râteau, goudronneur, goudronnage : expositions principales"
       tables: [RG-16, RG-16bis, RG-42, RG-57, RG-97, RG-98, RA-35, RA-35bis, RA-39, RA-46, RA-57]
   - label: cantonnier
-    synonyms:
-      [
-        cantonnière,
-        agent de voirie,
-        agent des routes,
-        agent d'exploitation de la route,
-        agent communal,
-        employé communal,
-      ]
+    synonyms: [cantonnière, agent de voirie, agent des routes]
     classes:
       [
         garden-machinery,
@@ -876,11 +955,11 @@ entries:
         construction-sites,
       ]
     links:
-      RG-28: travaux souterrains
+      RG-28: travaux souterrains effectués à des températures égales ou supérieures à 20 °C
       RG-29: interventions en milieu hyperbare
       RG-43bis: résines urée formol pour la consolidation de terrain
     main:
-      label: 'ouvrier de tunnel, travaux souterrains : expositions principales'
+      label: 'ouvrier de tunnel, travaux souterrains, tunnelier, creusement de tunnel : expositions principales'
       tables: [RG-25, RG-28, RG-29, RG-42, RG-69, RG-98, RA-5, RA-29, RA-46]
   - label: poseur de voies
     synonyms: [agent de la voie, poseur de voies ferrées, travaux ferroviaires, track worker]
@@ -920,7 +999,7 @@ entries:
       RG-16: imprégnation de briques réfractaires
       RG-25: produits réfractaires
     main:
-      label: 'fumiste, maçon fumiste : expositions principales'
+      label: 'fumiste, maçon fumiste, fumisterie, briqueteur réfractaire, réfection de fours : expositions principales'
       tables: [RG-25, RG-30, RG-30bis, RG-57, RG-98, RA-39, RA-47, RA-47bis, RA-57bis]
   - label: applicateur de résine
     synonyms: [résineur, poseur de sols en résine]
@@ -973,7 +1052,7 @@ entries:
       RG-19: expertise agricole et foncière, arpentage et levé de plan
       RA-5bis: toute zone présentant un couvert végétal
   - label: agent de maintenance des bâtiments
-    synonyms: [agent technique, ouvrier d'entretien, factotum, homme toutes mains, handyman]
+    synonyms: [agent technique, ouvrier d'entretien, factotum, homme toutes mains]
     classes:
       [
         upper-limb-movements,
@@ -986,3 +1065,27 @@ entries:
     main:
       label: 'agent de maintenance des bâtiments, agent technique : expositions principales'
       tables: [RG-30, RG-57, RG-79, RA-39, RA-47, RA-53]
+  - label: agent communal
+    synonyms: [employé communal, agent municipal, agent technique territorial]
+    classes: [garden-machinery, pesticide-use, upper-limb-movements, kneeling, cleaning-products]
+    main:
+      label: 'agent communal, employé communal : expositions principales'
+      tables: [RG-42, RG-57, RG-69, RG-79, RA-29, RA-39, RA-46, RA-53]
+  - label: fontainier
+    synonyms: [agent de réseau d'eau potable]
+    classes: [trenches, utility-lines, asbestos-cutting, lead-handling, kneeling, repeated-gripping]
+    main:
+      label: 'fontainier : expositions principales'
+      tables: [RG-19, RG-30, RG-57, RG-79, RA-5, RA-39, RA-47, RA-53]
+  - label: installateur photovoltaïque
+    synonyms: [poseur de panneaux solaires]
+    classes: [upper-limb-movements, kneeling, climbing, loads-construction, hammer-drills]
+    main:
+      label: 'installateur photovoltaïque : expositions principales'
+      tables: [RG-57, RG-79, RG-98, RA-39, RA-53, RA-57bis]
+  - label: marquage routier
+    synonyms: [applicateur de signalisation]
+    classes: [solvent-coatings, methyl-methacrylate, upper-limb-movements]
+    main:
+      label: 'marquage routier : expositions principales'
+      tables: [RG-57, RG-84, RA-39, RA-48]

@@ -2,20 +2,7 @@
 
 entries:
   - label: agriculteur
-    synonyms:
-      [
-        agricultrice,
-        agriculture,
-        exploitant agricole,
-        exploitante agricole,
-        paysan,
-        paysanne,
-        fermier,
-        fermière,
-        ferme,
-        polyculture-élevage,
-        farmer,
-      ]
+    synonyms: [agricultrice, agriculture, paysan, paysanne, farmer]
     classes:
       [
         pesticide-use,
@@ -38,12 +25,65 @@ entries:
         petrol-tools,
       ]
     main:
-      label: 'agriculteur, agricultrice, agriculture : expositions principales'
+      label: 'agriculteur, agricultrice, agriculture, paysan, paysanne : expositions principales'
+      tables:
+        [RG-57, RG-66, RG-66bis, RG-97, RG-98, RG-102, RA-39, RA-45, RA-57, RA-57bis, RA-58, RA-61]
+  - label: exploitant agricole
+    synonyms: [exploitante agricole, fermier, fermière]
+    classes:
+      [
+        pesticide-use,
+        insecticide-use,
+        herbicide-use,
+        tractor-driving,
+        noise-farm-machinery,
+        loads-farming,
+        upper-limb-movements,
+        kneeling,
+        grain-dust,
+        mouldy-hay,
+        animal-allergens,
+        ruminants,
+        cattle,
+        animal-care,
+        mammals,
+        rodents,
+        farm-work,
+        petrol-tools,
+      ]
+    main:
+      label: 'exploitant agricole, exploitante agricole, fermier, fermière : expositions principales'
+      tables:
+        [RG-57, RG-66, RG-66bis, RG-97, RG-98, RG-102, RA-39, RA-45, RA-57, RA-57bis, RA-58, RA-61]
+  - label: ferme
+    synonyms: [exploitation agricole, polyculture-élevage]
+    classes:
+      [
+        pesticide-use,
+        insecticide-use,
+        herbicide-use,
+        tractor-driving,
+        noise-farm-machinery,
+        loads-farming,
+        upper-limb-movements,
+        kneeling,
+        grain-dust,
+        mouldy-hay,
+        animal-allergens,
+        ruminants,
+        cattle,
+        animal-care,
+        mammals,
+        rodents,
+        farm-work,
+        petrol-tools,
+      ]
+    main:
+      label: 'ferme, exploitation agricole, polyculture-élevage : expositions principales'
       tables:
         [RG-57, RG-66, RG-66bis, RG-97, RG-98, RG-102, RA-39, RA-45, RA-57, RA-57bis, RA-58, RA-61]
   - label: ouvrier agricole
-    synonyms:
-      [ouvrière agricole, salarié agricole, salariée agricole, saisonnier agricole, farm worker]
+    synonyms: [ouvrière agricole, saisonnier agricole, farm worker]
     classes:
       [
         pesticide-use,
@@ -64,7 +104,32 @@ entries:
         farm-work,
       ]
     main:
-      label: 'ouvrier agricole, ouvrière agricole, salarié agricole : expositions principales'
+      label: 'ouvrier agricole, ouvrière agricole, saisonnier agricole : expositions principales'
+      tables:
+        [RG-57, RG-66, RG-79, RG-97, RG-98, RG-102, RA-39, RA-45, RA-57, RA-57bis, RA-58, RA-61]
+  - label: salarié agricole
+    synonyms: [salariée agricole, aide agricole]
+    classes:
+      [
+        pesticide-use,
+        insecticide-use,
+        herbicide-use,
+        tractor-driving,
+        noise-farm-machinery,
+        loads-farming,
+        upper-limb-movements,
+        kneeling,
+        grain-dust,
+        mouldy-hay,
+        animal-allergens,
+        ruminants,
+        animal-care,
+        mammals,
+        rodents,
+        farm-work,
+      ]
+    main:
+      label: 'salarié agricole, salariée agricole, aide agricole : expositions principales'
       tables:
         [RG-57, RG-66, RG-79, RG-97, RG-98, RG-102, RA-39, RA-45, RA-57, RA-57bis, RA-58, RA-61]
   - label: céréalier
@@ -84,7 +149,7 @@ entries:
         farm-work,
       ]
     main:
-      label: 'céréalier, céréalière, grandes cultures : expositions principales'
+      label: 'céréalier, céréalière, grandes cultures, cultivateur, cultivatrice, betteravier, moisson : expositions principales'
       tables: [RG-66, RG-97, RG-102, RA-45, RA-57, RA-58, RA-59, RA-61]
   - label: tractoriste
     synonyms:
@@ -92,7 +157,6 @@ entries:
         conducteur d'engins agricoles,
         chauffeur agricole,
         entrepreneur de travaux agricoles,
-        ETA,
         CUMA,
         tractor driver,
       ]
@@ -110,23 +174,13 @@ entries:
       label: "tractoriste, conducteur d'engins agricoles : expositions principales"
       tables: [RG-97, RG-102, RA-46, RA-57, RA-58, RA-59, RA-61]
   - label: viticulteur
-    synonyms:
-      [
-        viticultrice,
-        viticulture,
-        vigneron,
-        vigneronne,
-        ouvrier viticole,
-        ouvrière viticole,
-        vigne,
-        vignoble,
-        winegrower,
-      ]
+    synonyms: [viticultrice, viticulture, winegrower]
     classes:
       [
         pesticide-use,
         insecticide-use,
         herbicide-use,
+        arsenical-vine-treatment,
         tractor-driving,
         noise-farm-machinery,
         loads-farming,
@@ -136,11 +190,72 @@ entries:
         farm-work,
       ]
     links:
-      RG-20: emploi de pesticides arsenicaux
-      RA-10: traitements anticryptogamiques de la vigne
       RA-29: utilisation de sécateurs pneumatiques
     main:
-      label: 'viticulteur, viticultrice, viticulture, vigneron : expositions principales'
+      label: 'viticulteur, viticultrice, viticulture : expositions principales'
+      tables: [RG-20, RG-57, RG-97, RG-98, RG-102, RA-10, RA-39, RA-57, RA-58, RA-59, RA-61]
+  - label: vigneron
+    synonyms: [vigneronne]
+    classes:
+      [
+        pesticide-use,
+        insecticide-use,
+        herbicide-use,
+        arsenical-vine-treatment,
+        tractor-driving,
+        noise-farm-machinery,
+        loads-farming,
+        upper-limb-movements,
+        kneeling,
+        sulphites,
+        farm-work,
+      ]
+    links:
+      RA-29: utilisation de sécateurs pneumatiques
+    main:
+      label: 'vigneron, vigneronne : expositions principales'
+      tables: [RG-20, RG-57, RG-97, RG-98, RG-102, RA-10, RA-39, RA-57, RA-58, RA-59, RA-61]
+  - label: vigne
+    synonyms: [vignoble]
+    classes:
+      [
+        pesticide-use,
+        insecticide-use,
+        herbicide-use,
+        arsenical-vine-treatment,
+        tractor-driving,
+        noise-farm-machinery,
+        loads-farming,
+        upper-limb-movements,
+        kneeling,
+        sulphites,
+        farm-work,
+      ]
+    links:
+      RA-29: utilisation de sécateurs pneumatiques
+    main:
+      label: 'vigne, vignoble : expositions principales'
+      tables: [RG-20, RG-57, RG-97, RG-98, RG-102, RA-10, RA-39, RA-57, RA-58, RA-59, RA-61]
+  - label: ouvrier viticole
+    synonyms: [ouvrière viticole]
+    classes:
+      [
+        pesticide-use,
+        insecticide-use,
+        herbicide-use,
+        arsenical-vine-treatment,
+        tractor-driving,
+        noise-farm-machinery,
+        loads-farming,
+        upper-limb-movements,
+        kneeling,
+        sulphites,
+        farm-work,
+      ]
+    links:
+      RA-29: utilisation de sécateurs pneumatiques
+    main:
+      label: 'ouvrier viticole, ouvrière viticole : expositions principales'
       tables: [RG-20, RG-57, RG-97, RG-98, RG-102, RA-10, RA-39, RA-57, RA-58, RA-59, RA-61]
   - label: vendangeur
     synonyms: [vendangeuse, vendanges, grape picker]
@@ -165,7 +280,7 @@ entries:
     links:
       RA-29: utilisation de sécateurs pneumatiques
     main:
-      label: 'arboriculteur, arboricultrice, arboriculture : expositions principales'
+      label: 'arboriculteur, arboricultrice, arboriculture, verger, ouvrier arboricole, oléiculteur : expositions principales'
       tables: [RG-57, RG-98, RG-102, RA-39, RA-57, RA-57bis, RA-58, RA-59, RA-61]
   - label: cueilleur
     synonyms: [cueilleuse, cueillette de fruits, tri de fruits, station fruitière, fruit picker]
@@ -188,7 +303,7 @@ entries:
         farm-work,
       ]
     main:
-      label: 'maraîcher, maraîchère, maraîchage : expositions principales'
+      label: 'maraîcher, maraîchère, maraîchage, légumier, serriste, endivier : expositions principales'
       tables: [RG-57, RG-65, RG-79, RG-98, RG-102, RA-39, RA-53, RA-57bis, RA-58, RA-59, RA-61]
   - label: horticulteur
     synonyms:
@@ -215,17 +330,7 @@ entries:
       label: 'horticulteur, horticultrice, horticulture, pépiniériste : expositions principales'
       tables: [RG-57, RG-65, RG-66, RG-98, RG-102, RA-39, RA-44, RA-57bis, RA-58, RA-59, RA-61]
   - label: paysagiste
-    synonyms:
-      [
-        jardinier,
-        jardinière,
-        espaces verts,
-        ouvrier paysagiste,
-        agent des espaces verts,
-        jardinage,
-        gardener,
-        landscaper,
-      ]
+    synonyms: [ouvrier paysagiste, landscaper]
     classes:
       [
         garden-machinery,
@@ -245,7 +350,55 @@ entries:
       RA-35: dans les entreprises paysagistes
       RA-57: tondeuses autoportées
     main:
-      label: 'paysagiste, jardinier, jardinière, espaces verts : expositions principales'
+      label: 'paysagiste, ouvrier paysagiste : expositions principales'
+      tables:
+        [RG-42, RG-57, RG-65, RG-69, RG-79, RG-102, RA-29, RA-39, RA-46, RA-57bis, RA-58, RA-61]
+  - label: espaces verts
+    synonyms: [agent des espaces verts, agent d'entretien des espaces verts]
+    classes:
+      [
+        garden-machinery,
+        pesticide-use,
+        insecticide-use,
+        herbicide-use,
+        loads-landscaping,
+        upper-limb-movements,
+        kneeling,
+        plant-allergens,
+        petrol-tools,
+        farm-work,
+      ]
+    links:
+      RA-5bis: toute zone présentant un couvert végétal
+      RA-14: emploi de ciments
+      RA-35: dans les entreprises paysagistes
+      RA-57: tondeuses autoportées
+    main:
+      label: "espaces verts, agent des espaces verts, agent d'entretien des espaces verts : expositions principales"
+      tables:
+        [RG-42, RG-57, RG-65, RG-69, RG-79, RG-102, RA-29, RA-39, RA-46, RA-57bis, RA-58, RA-61]
+  - label: jardinier
+    synonyms: [jardinière, jardinage, gardener]
+    classes:
+      [
+        garden-machinery,
+        pesticide-use,
+        insecticide-use,
+        herbicide-use,
+        loads-landscaping,
+        upper-limb-movements,
+        kneeling,
+        plant-allergens,
+        petrol-tools,
+        farm-work,
+      ]
+    links:
+      RA-5bis: toute zone présentant un couvert végétal
+      RA-14: emploi de ciments
+      RA-35: dans les entreprises paysagistes
+      RA-57: tondeuses autoportées
+    main:
+      label: 'jardinier, jardinière, jardinage : expositions principales'
       tables:
         [RG-42, RG-57, RG-65, RG-69, RG-79, RG-102, RA-29, RA-39, RA-46, RA-57bis, RA-58, RA-61]
   - label: greenkeeper
@@ -336,7 +489,7 @@ entries:
       RA-8: organismes de stockage de produits agricoles
       RA-23: utilisation comme agent insecticide
     main:
-      label: 'agent de silo, silo, coopérative agricole : expositions principales'
+      label: 'agent de silo, coopérative agricole, stockage de céréales, magasinier agricole : expositions principales'
       tables: [RG-66, RG-66bis, RG-98, RG-102, RA-45, RA-57bis, RA-58, RA-59, RA-61]
   - label: semencier
     synonyms: [traitement des semences, station de semences, enrobage de semences]
@@ -348,7 +501,7 @@ entries:
       label: 'semencier, traitement des semences : expositions principales'
       tables: [RG-66, RG-102, RA-45, RA-58, RA-59, RA-61]
   - label: éleveur
-    synonyms: [éleveuse, élevage, ouvrier d'élevage, agent d'élevage, livestock farmer]
+    synonyms: [éleveuse, livestock farmer]
     classes:
       [
         ruminants,
@@ -366,10 +519,31 @@ entries:
         rodents,
       ]
     main:
-      label: 'éleveur, éleveuse, élevage : expositions principales'
+      label: 'éleveur, éleveuse : expositions principales'
+      tables: [RG-18, RG-24, RG-53, RG-57, RG-66, RG-98, RA-4, RA-6, RA-39, RA-45, RA-49, RA-57bis]
+  - label: élevage
+    synonyms: [ouvrier d'élevage, agent d'élevage]
+    classes:
+      [
+        ruminants,
+        cattle,
+        pigs,
+        birds,
+        animal-care,
+        mammals,
+        animal-allergens,
+        mouldy-hay,
+        treated-crops,
+        loads-farming,
+        tractor-driving,
+        upper-limb-movements,
+        rodents,
+      ]
+    main:
+      label: "élevage, ouvrier d'élevage, agent d'élevage : expositions principales"
       tables: [RG-18, RG-24, RG-53, RG-57, RG-66, RG-98, RA-4, RA-6, RA-39, RA-45, RA-49, RA-57bis]
   - label: éleveur de bovins
-    synonyms: [vacher, vachère, éleveur laitier, élevage bovin, bouvier, étable, cattle farmer]
+    synonyms: [éleveur laitier, élevage bovin, cattle farmer]
     classes:
       [
         ruminants,
@@ -387,11 +561,33 @@ entries:
     links:
       RA-26: soins donnés au bétail
     main:
-      label: 'éleveur de bovins, vacher, vachère : expositions principales'
+      label: 'éleveur de bovins, éleveur laitier, élevage bovin : expositions principales'
+      tables:
+        [RG-24, RG-46, RG-53, RG-57, RG-66bis, RG-98, RA-6, RA-15, RA-39, RA-45, RA-49, RA-57bis]
+  - label: vacher
+    synonyms: [vachère, bouvier, étable]
+    classes:
+      [
+        ruminants,
+        cattle,
+        animal-care,
+        mammals,
+        animal-allergens,
+        mouldy-hay,
+        treated-crops,
+        loads-farming,
+        tractor-driving,
+        upper-limb-movements,
+        rodents,
+      ]
+    links:
+      RA-26: soins donnés au bétail
+    main:
+      label: 'vacher, vachère, bouvier, étable : expositions principales'
       tables:
         [RG-24, RG-46, RG-53, RG-57, RG-66bis, RG-98, RA-6, RA-15, RA-39, RA-45, RA-49, RA-57bis]
   - label: berger
-    synonyms: [bergère, éleveur de moutons, éleveur ovin, élevage ovin, bergerie, shepherd]
+    synonyms: [bergère, bergerie, shepherd]
     classes:
       [
         ruminants,
@@ -408,7 +604,27 @@ entries:
       RA-51: élevages d'ovins
       RA-52: élevages d'ovins
     main:
-      label: 'berger, bergère, éleveur de moutons : expositions principales'
+      label: 'berger, bergère, bergerie : expositions principales'
+      tables: [RG-24, RG-53, RG-57, RG-66, RG-98, RA-6, RA-39, RA-45, RA-49, RA-57bis]
+  - label: éleveur de moutons
+    synonyms: [éleveur ovin, élevage ovin]
+    classes:
+      [
+        ruminants,
+        animal-care,
+        mammals,
+        animal-allergens,
+        mouldy-hay,
+        treated-crops,
+        loads-farming,
+        upper-limb-movements,
+      ]
+    links:
+      RG-88: élevages d'ovins
+      RA-51: élevages d'ovins
+      RA-52: élevages d'ovins
+    main:
+      label: 'éleveur de moutons, éleveur ovin, élevage ovin : expositions principales'
       tables: [RG-24, RG-53, RG-57, RG-66, RG-98, RA-6, RA-39, RA-45, RA-49, RA-57bis]
   - label: chevrier
     synonyms: [chevrière, éleveur de chèvres, élevage caprin, goat farmer]
@@ -423,7 +639,7 @@ entries:
         upper-limb-movements,
       ]
     main:
-      label: 'chevrier, chevrière : expositions principales'
+      label: 'chevrier, chevrière, éleveur de chèvres, élevage caprin : expositions principales'
       tables: [RG-24, RG-53, RG-57, RG-66, RG-98, RA-6, RA-39, RA-45, RA-49, RA-57bis]
   - label: tondeur de moutons
     synonyms: [tonte des moutons, sheep shearer]
@@ -435,7 +651,7 @@ entries:
       label: 'tondeur de moutons : expositions principales'
       tables: [RG-24, RG-53, RG-57, RA-6, RA-39, RA-49]
   - label: porcher
-    synonyms: [porchère, éleveur de porcs, porcherie, élevage porcin, pig farmer]
+    synonyms: [porchère, porcherie]
     classes:
       [
         pigs,
@@ -448,21 +664,26 @@ entries:
         upper-limb-movements,
       ]
     main:
-      label: 'porcher, porchère, éleveur de porcs, porcherie : expositions principales'
+      label: 'porcher, porchère, porcherie : expositions principales'
+      tables: [RG-57, RG-66, RG-88, RG-92, RG-98, RA-39, RA-45, RA-51, RA-55, RA-57bis]
+  - label: éleveur de porcs
+    synonyms: [élevage porcin, pig farmer]
+    classes:
+      [
+        pigs,
+        animal-care,
+        mammals,
+        animal-allergens,
+        grain-dust,
+        disinfectants,
+        loads-farming,
+        upper-limb-movements,
+      ]
+    main:
+      label: 'éleveur de porcs, élevage porcin : expositions principales'
       tables: [RG-57, RG-66, RG-88, RG-92, RG-98, RA-39, RA-45, RA-51, RA-55, RA-57bis]
   - label: aviculteur
-    synonyms:
-      [
-        avicultrice,
-        éleveur de volailles,
-        aviculture,
-        élevage avicole,
-        poulailler,
-        ramasseur de volailles,
-        gaveur,
-        éleveur de canards,
-        poultry farmer,
-      ]
+    synonyms: [avicultrice, aviculture, élevage avicole, poulailler, poultry farmer]
     classes:
       [
         birds,
@@ -477,7 +698,25 @@ entries:
       RG-88: de porcins, de volailles
       RA-51: de porcins, de volailles
     main:
-      label: 'aviculteur, avicultrice, éleveur de volailles : expositions principales'
+      label: 'aviculteur, avicultrice, aviculture, élevage avicole, poulailler : expositions principales'
+      tables: [RG-57, RG-66, RG-66bis, RG-87, RG-98, RA-39, RA-45, RA-52, RA-57bis]
+  - label: éleveur de volailles
+    synonyms: [éleveur de canards, gaveur, ramasseur de volailles]
+    classes:
+      [
+        birds,
+        animal-allergens,
+        animal-care,
+        formaldehyde-disinfection,
+        disinfectants,
+        loads-farming,
+        upper-limb-movements,
+      ]
+    links:
+      RG-88: de porcins, de volailles
+      RA-51: de porcins, de volailles
+    main:
+      label: 'éleveur de volailles, éleveur de canards, gaveur, ramasseur de volailles : expositions principales'
       tables: [RG-57, RG-66, RG-66bis, RG-87, RG-98, RA-39, RA-45, RA-52, RA-57bis]
   - label: accouveur
     synonyms: [couvoir, sexeur]
@@ -524,7 +763,7 @@ entries:
       RG-92: travaux exposant au contact de porcs
       RA-55: entreprises d'insémination
     main:
-      label: 'inséminateur, inséminatrice : expositions principales'
+      label: "inséminateur, inséminatrice, insémination, technicien d'élevage : expositions principales"
       tables: [RG-24, RG-53, RG-57, RA-6, RA-39, RA-49]
   - label: contrôleur laitier
     synonyms: [peseur laitier, contrôle laitier]
@@ -568,7 +807,7 @@ entries:
       RA-46: le martelage
       RA-57bis: entreprises artisanales rurales
     main:
-      label: 'maréchal-ferrant, maréchalerie : expositions principales'
+      label: 'maréchal-ferrant, maréchalerie, pareur de sabots : expositions principales'
       tables: [RG-57, RG-69, RG-79, RA-29, RA-39, RA-53, RA-57bis]
   - label: vétérinaire
     synonyms: [véto, clinique vétérinaire, veterinarian]
@@ -593,7 +832,7 @@ entries:
       RA-15: contact de mammifères d'élevage
       RA-26: soins donnés au bétail
     main:
-      label: 'vétérinaire, véto : expositions principales'
+      label: 'vétérinaire, véto, clinique vétérinaire : expositions principales'
       tables: [RG-19, RG-24, RG-53, RG-56, RG-66, RG-86, RA-5, RA-6, RA-30, RA-45, RA-49, RA-50]
   - label: auxiliaire vétérinaire
     synonyms: [ASV, assistante vétérinaire, assistant vétérinaire]
@@ -635,7 +874,7 @@ entries:
       RA-52: travaux de laboratoire
       RA-55: travaux de laboratoire
     main:
-      label: 'laboratoire vétérinaire : expositions principales'
+      label: "laboratoire vétérinaire, laboratoire d'analyses vétérinaires : expositions principales"
       tables: [RG-24, RG-53, RG-87, RG-88, RG-92, RA-6, RA-49, RA-51, RA-52, RA-55]
   - label: toiletteur
     synonyms: [toiletteuse, toilettage, toiletteur canin, pet groomer]
@@ -664,7 +903,7 @@ entries:
       RG-88: travaux exécutés dans les parcs zoologiques
       RA-51: travaux exécutés dans les parcs zoologiques
     main:
-      label: 'soigneur animalier, soigneuse animalière, zoo : expositions principales'
+      label: 'soigneur animalier, soigneuse animalière, zoo, parc zoologique, parc animalier : expositions principales'
       tables: [RG-19, RG-46, RG-66, RG-86, RG-87, RG-88, RA-5, RA-15, RA-45, RA-50, RA-51, RA-52]
   - label: animalerie
     synonyms: [vendeur en animalerie, vendeuse en animalerie, pet shop]
@@ -710,9 +949,8 @@ entries:
     links:
       RG-65: frullania
     main:
-      label: 'bûcheron, bûcheronne, bûcheronnage : expositions principales'
-      tables:
-        [RG-19, RG-42, RG-47, RG-57, RG-69, RG-98, RA-5bis, RA-29, RA-36, RA-39, RA-46, RA-57bis]
+      label: "bûcheron, bûcheronne, bûcheronnage, abattage d'arbres, exploitation forestière : expositions principales"
+      tables: [RG-42, RG-47, RG-57, RG-69, RG-98, RA-5bis, RA-29, RA-36, RA-39, RA-46, RA-57bis]
   - label: ouvrier forestier
     synonyms:
       [sylviculteur, sylviculture, sylvicultrice, ouvrier sylvicole, forestier, forestry worker]
@@ -730,8 +968,8 @@ entries:
     links:
       RG-65: frullania
     main:
-      label: 'ouvrier forestier, sylviculteur, sylviculture : expositions principales'
-      tables: [RG-19, RG-42, RG-57, RG-69, RG-98, RA-5bis, RA-29, RA-39, RA-46, RA-56, RA-57bis]
+      label: 'ouvrier forestier, sylviculteur, sylviculture, sylvicultrice, ouvrier sylvicole : expositions principales'
+      tables: [RG-42, RG-57, RG-69, RG-98, RA-5bis, RA-29, RA-39, RA-46, RA-56, RA-57bis]
   - label: élagueur
     synonyms: [élagueuse, élagage, arboriste grimpeur, tree surgeon]
     classes:
@@ -745,7 +983,7 @@ entries:
         farm-work,
       ]
     main:
-      label: 'élagueur, élagueuse, élagage : expositions principales'
+      label: 'élagueur, élagueuse, élagage, arboriste grimpeur : expositions principales'
       tables: [RG-42, RG-47, RG-57, RG-69, RA-5bis, RA-29, RA-36, RA-39, RA-46, RA-57bis]
   - label: débardeur
     synonyms: [débardage, conducteur d'engins forestiers, conducteur d'abatteuse]
@@ -760,11 +998,13 @@ entries:
   - label: garde forestier
     synonyms: [agent forestier, technicien forestier, ONF, forest ranger]
     classes: [forests, wild-game, rabies-suspect-animals]
+    links:
+      RG-19: expertise agricole et foncière, arpentage et levé de plan
   - label: garde-chasse
     synonyms: [piégeur, piégeage, gamekeeper]
     classes: [forests, wild-game, rabies-suspect-animals]
     links:
-      RG-19: [destruction des rongeurs, 'forêt, bois, bocage, steppe ou lande']
+      RG-19: destruction des rongeurs
       RG-88: travaux de gardes-chasse
       RA-5: de piégeage, de garde-chasse
       RA-51: travaux de garde-chasse
@@ -779,10 +1019,7 @@ entries:
       tables: [RG-19, RA-5]
   - label: agent de rivière
     synonyms: [technicien de rivière, éclusier, éclusière, faucardage, entretien des cours d'eau]
-    classes: [garden-machinery]
-    links:
-      RG-19: entretien des cours d'eau, canaux, marais, étangs et lacs
-      RA-5: entretien des cours d'eau, canaux, marais, étangs et lacs
+    classes: [waterway-maintenance, garden-machinery]
     main:
       label: 'agent de rivière : expositions principales'
       tables: [RG-19, RA-5]
@@ -825,10 +1062,19 @@ entries:
       RG-88: pêcheries
       RA-51: pêcheries
     main:
-      label: 'marin-pêcheur, pêcheur : expositions principales'
+      label: 'marin-pêcheur : expositions principales'
       tables: [RG-42, RG-57, RG-88, RA-39, RA-46, RA-51]
   - label: goémonier
     synonyms: [algoculteur, récolte d'algues]
     classes: [farm-allergens]
     links:
       RG-66bis: l'utilisation des algues et alginates
+  - label: marchand de bestiaux
+    synonyms: [négociant en bétail, transport d'animaux]
+    classes: [ruminants, cattle, pigs, mammals, animal-allergens, truck-driving]
+    main:
+      label: 'marchand de bestiaux, négociant en bétail : expositions principales'
+      tables: [RG-18, RG-24, RG-53, RG-97, RA-4, RA-6, RA-49, RA-57]
+  - label: cressiculteur
+    synonyms: [cressiculture, cressonnière]
+    classes: [waterway-maintenance, kneeling, repeated-gripping, farm-work]

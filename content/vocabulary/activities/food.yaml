@@ -5,8 +5,8 @@ entries:
     synonyms: [boulangère, boulangerie, boulanger-pâtissier, mitron, fournil, baker]
     classes: [flour-dust, upper-limb-movements, loads-storage]
     main:
-      label: 'boulanger, boulangère : expositions principales en boulangerie'
-      tables: [RG-57, RG-63, RG-65, RG-66, RA-39, RA-44, RA-45]
+      label: 'boulanger, boulangère : travail de la farine en boulangerie'
+      tables: [RG-63, RG-65, RG-66, RA-44, RA-45]
   - label: pâtissier
     synonyms: [pâtissière, pâtisserie, tourier, viennoiserie, biscuiterie, pastry chef]
     classes: [flour-dust, sweet-fruit, upper-limb-movements, loads-storage]
@@ -46,13 +46,22 @@ entries:
       label: 'charcutier, charcutière, charcuterie : expositions principales'
       tables: [RG-57, RG-66bis, RG-88, RG-92, RG-98, RA-39, RA-45, RA-51, RA-55, RA-57bis]
   - label: désosseur
-    synonyms: [désosseuse, désossage, pareur, découpe de viande, atelier de découpe, meat cutter]
+    synonyms:
+      [
+        désosseuse,
+        désossage,
+        pareur,
+        découpe de viande,
+        atelier de découpe,
+        meat cutter,
+        opérateur de transformation des viandes,
+      ]
     classes: [butchery, upper-limb-movements, loads-manufacturing, noise-food-processing]
     main:
       label: 'désosseur, désosseuse, désossage : expositions principales'
       tables: [RG-57, RG-88, RG-92, RG-98, RA-39, RA-51, RA-55, RA-57bis]
   - label: abattoir
-    synonyms: [ouvrier d'abattoir, ouvrière d'abattoir, opérateur d'abattoir, slaughterhouse]
+    synonyms: [ouvrier d'abattoir, ouvrière d'abattoir, opérateur d'abattoir]
     classes: [slaughterhouses, ruminants, birds, upper-limb-movements]
     links:
       RG-42: l'abattage et l'éviscération des volailles
@@ -63,7 +72,7 @@ entries:
         [travaux dans les abattoirs au contact des animaux, "abattoirs, chantiers d'équarrissage"]
       RA-46: l'abattage et l'éviscération des volailles
     main:
-      label: "abattoir, ouvrier d'abattoir, ouvrière d'abattoir : expositions principales"
+      label: "abattoir, ouvrier d'abattoir, ouvrière d'abattoir, opérateur d'abattoir : expositions principales"
       tables: [RG-24, RG-42, RG-53, RG-57, RG-88, RG-98, RA-6, RA-39, RA-46, RA-49, RA-51, RA-57bis]
   - label: abattage de volailles
     synonyms: [volailler, volaillère, découpe de volailles, accrocheur de volailles, plumage]
@@ -132,6 +141,9 @@ entries:
         cuistot,
         traiteur,
         cook,
+        grillardin,
+        rôtisseur,
+        cuisinier de collectivité,
       ]
     classes:
       [kitchens, canteens, food-allergens, sweet-fruit, cleaning-products, upper-limb-movements]
@@ -150,6 +162,9 @@ entries:
         restauration rapide,
         équipier de restauration,
         employé de restauration,
+        employé polyvalent de restauration,
+        employée polyvalente de restauration,
+        équipier polyvalent,
         fast-food,
         catering,
       ]
@@ -172,13 +187,24 @@ entries:
       label: 'agent de restauration collective, cantine, cantinière : expositions principales'
       tables: [RG-45, RG-57, RG-65, RG-66, RG-77, RA-15, RA-33, RA-39, RA-44, RA-45]
   - label: plongeur en restauration
-    synonyms: [plonge, plongeuse en restauration, plongeur, dishwasher]
+    synonyms: [plonge, plongeuse en restauration, plongeur, dishwasher, plongeuse]
     classes: [dishwashing, canteens, cleaning-products, upper-limb-movements]
     main:
-      label: 'plongeur en restauration, plonge : expositions principales'
+      label: 'plongeur en restauration : expositions principales'
       tables: [RG-57, RG-65, RG-77, RA-15, RA-39, RA-44]
   - label: serveur
-    synonyms: [serveuse, garçon de café, chef de rang, maître d'hôtel, waiter, waitress]
+    synonyms:
+      [
+        serveuse,
+        garçon de café,
+        chef de rang,
+        maître d'hôtel,
+        waiter,
+        waitress,
+        sommelier,
+        sommelière,
+        cafetier,
+      ]
     classes: [upper-limb-movements]
   - label: barman
     synonyms: [barmaid, barista, bartender]
@@ -329,3 +355,9 @@ entries:
     classes: [upper-limb-movements, loads-farming]
     links:
       RG-78: au contact des saumures
+  - label: vendeuse en boulangerie
+    synonyms: [vendeur en boulangerie]
+    classes: [upper-limb-movements, farm-allergens]
+    links:
+      RG-65: farines de céréales
+      RG-66: utilisations de farines

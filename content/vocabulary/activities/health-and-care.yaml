@@ -7,6 +7,7 @@ entries:
     classes:
       [
         care-staff,
+        residential-care-staff,
         infectious-patient-care,
         loads-patients,
         upper-limb-movements,
@@ -16,20 +17,10 @@ entries:
         chlorpromazine-treatment,
       ]
     main:
-      label: 'soignant, soignante, personnel soignant : expositions principales'
+      label: 'soignant, soignante, personnel soignant, professionnel de santé, paramédical : expositions principales'
       tables: [RG-45, RG-57, RG-76, RG-95, RG-98, RG-100, RA-33, RA-39, RA-44, RA-60]
   - label: hôpital
-    synonyms:
-      [
-        clinique,
-        milieu hospitalier,
-        hôpitaux,
-        CHU,
-        centre hospitalier,
-        établissement de santé,
-        personnel hospitalier,
-        hospital,
-      ]
+    synonyms: [hôpitaux, CHU, centre hospitalier, hospital]
     classes:
       [
         care-staff,
@@ -47,8 +38,49 @@ entries:
     links:
       RG-89: salles d'opération et d'accouchement
     main:
-      label: 'hôpital, clinique, milieu hospitalier : expositions principales'
-      tables: [RG-40, RG-45, RG-57, RG-76, RG-98, RG-100, RA-33, RA-39, RA-60]
+      label: 'hôpital, hôpitaux, CHU, centre hospitalier : expositions principales'
+      tables: [RG-40, RG-45, RG-57, RG-76, RG-98, RG-100, RA-33, RA-39]
+  - label: clinique
+    classes:
+      [
+        care-staff,
+        infectious-patient-care,
+        loads-patients,
+        loads-stretchers,
+        upper-limb-movements,
+        latex-gloves,
+        disinfectants,
+        antibiotics,
+        chlorpromazine-treatment,
+        medical-radiation,
+        formaldehyde-disinfection,
+      ]
+    links:
+      RG-89: salles d'opération et d'accouchement
+    main:
+      label: 'clinique : expositions principales'
+      tables: [RG-40, RG-45, RG-57, RG-76, RG-98, RG-100, RA-33, RA-39]
+  - label: établissement de santé
+    synonyms: [milieu hospitalier, personnel hospitalier]
+    classes:
+      [
+        care-staff,
+        infectious-patient-care,
+        loads-patients,
+        loads-stretchers,
+        upper-limb-movements,
+        latex-gloves,
+        disinfectants,
+        antibiotics,
+        chlorpromazine-treatment,
+        medical-radiation,
+        formaldehyde-disinfection,
+      ]
+    links:
+      RG-89: salles d'opération et d'accouchement
+    main:
+      label: 'établissement de santé, milieu hospitalier, personnel hospitalier : expositions principales'
+      tables: [RG-40, RG-45, RG-57, RG-76, RG-98, RG-100, RA-33, RA-39]
   - label: Ehpad
     synonyms: [maison de retraite, gériatrie, USLD, MARPA, nursing home]
     classes: [loads-patients, upper-limb-movements, latex-gloves, disinfectants]
@@ -69,9 +101,9 @@ entries:
     classes: [care-staff, loads-patients, upper-limb-movements, latex-gloves, disinfectants]
     main:
       label: 'hospitalisation à domicile, HAD : expositions principales'
-      tables: [RG-45, RG-57, RG-76, RG-98, RG-100, RA-33, RA-39, RA-60]
+      tables: [RG-45, RG-57, RG-76, RG-98, RG-100, RA-33, RA-39]
   - label: soins à domicile
-    synonyms: [SSIAD, infirmier à domicile, infirmière à domicile]
+    synonyms: [SSIAD]
     classes:
       [
         outpatient-care-staff,
@@ -85,11 +117,27 @@ entries:
     main:
       label: 'soins à domicile, SSIAD : expositions principales'
       tables: [RG-45, RG-57, RG-98, RG-100, RA-33, RA-39, RA-60]
+  - label: infirmier libéral
+    synonyms: [infirmière libérale, infirmier à domicile, infirmière à domicile]
+    classes:
+      [
+        outpatient-care-staff,
+        loads-patients,
+        upper-limb-movements,
+        latex-gloves,
+        disinfectants,
+        antibiotics,
+        home-care-services,
+      ]
+    main:
+      label: 'infirmier libéral, infirmière libérale, infirmier à domicile, infirmière à domicile : expositions principales'
+      tables: [RG-45, RG-57, RG-98, RG-100, RA-33, RA-39, RA-60]
   - label: infirmier
-    synonyms: [infirmière, IDE, infirmier diplômé d'État, étudiant infirmier, puéricultrice, nurse]
+    synonyms: [infirmière, IDE, infirmier diplômé d'État, nurse]
     classes:
       [
         care-staff,
+        residential-care-staff,
         infectious-patient-care,
         loads-patients,
         upper-limb-movements,
@@ -99,11 +147,19 @@ entries:
         chlorpromazine-treatment,
       ]
     main:
-      label: 'infirmier, infirmière, IDE : expositions principales'
+      label: "infirmier, infirmière, IDE, infirmier diplômé d'État : expositions principales"
       tables: [RG-45, RG-57, RG-76, RG-95, RG-98, RG-100, RA-33, RA-39, RA-44, RA-60]
   - label: aide-soignant
     synonyms: [aide-soignante, care assistant, nursing assistant]
-    classes: [care-staff, loads-patients, upper-limb-movements, latex-gloves, disinfectants]
+    classes:
+      [
+        care-staff,
+        residential-care-staff,
+        loads-patients,
+        upper-limb-movements,
+        latex-gloves,
+        disinfectants,
+      ]
     links:
       RG-54: contact de malades atteints de poliomyélite
       RG-55: élimination des selles contaminantes
@@ -112,16 +168,7 @@ entries:
       label: 'aide-soignant, aide-soignante : expositions principales'
       tables: [RG-45, RG-57, RG-76, RG-95, RG-98, RG-100, RA-33, RA-39, RA-44, RA-60]
   - label: agent de service hospitalier
-    synonyms:
-      [
-        ASH,
-        agente de service hospitalier,
-        ASHQ,
-        agent hospitalier,
-        agent de bionettoyage,
-        bionettoyage,
-        hospital cleaner,
-      ]
+    synonyms: [ASH, agente de service hospitalier, ASHQ, hospital cleaner]
     classes:
       [
         care-service-staff,
@@ -133,14 +180,29 @@ entries:
         latex-gloves,
       ]
     main:
-      label: 'agent de service hospitalier, ASH, agente de service hospitalier : expositions principales'
+      label: 'agent de service hospitalier, ASH, agente de service hospitalier, ASHQ : expositions principales'
+      tables: [RG-45, RG-57, RG-65, RG-66, RG-76, RG-100, RA-33, RA-39, RA-44, RA-45, RA-60]
+  - label: agent de bionettoyage
+    synonyms: [bionettoyage, agent hospitalier, agent de service intérieur]
+    classes:
+      [
+        care-service-staff,
+        hospital-linen,
+        upper-limb-movements,
+        kneeling,
+        cleaning-products,
+        disinfectants,
+        latex-gloves,
+      ]
+    main:
+      label: 'agent de bionettoyage, agent hospitalier, agent de service intérieur : expositions principales'
       tables: [RG-45, RG-57, RG-65, RG-66, RG-76, RG-100, RA-33, RA-39, RA-44, RA-45, RA-60]
   - label: brancardier
     synonyms: [brancardière, brancardage, hospital porter]
     classes: [care-staff, loads-stretchers, upper-limb-movements]
     main:
       label: 'brancardier, brancardière : expositions principales'
-      tables: [RG-45, RG-57, RG-76, RG-98, RG-100, RA-33, RA-39, RA-60]
+      tables: [RG-45, RG-57, RG-76, RG-98, RG-100, RA-33, RA-39]
   - label: ambulancier
     synonyms:
       [
@@ -162,37 +224,46 @@ entries:
       label: 'ambulancier, ambulancière : expositions principales'
       tables: [RG-45, RG-57, RG-98, RG-100, RA-33, RA-39]
   - label: médecin
+    synonyms: [docteur, praticien hospitalier, interne en médecine, physician, doctor]
+    classes: [care-staff, residential-care-staff, infectious-patient-care, latex-gloves]
+    main:
+      label: 'médecin, docteur : expositions principales'
+      tables: [RG-40, RG-45, RG-76, RG-100, RA-33, RA-60]
+  - label: médecin spécialiste
     synonyms:
       [
-        docteur,
-        médecin généraliste,
-        praticien hospitalier,
-        interne en médecine,
         pédiatre,
         pneumologue,
         infectiologue,
-        physician,
-        doctor,
+        gériatre,
+        gynécologue,
+        dermatologue,
+        psychiatre,
+        oncologue,
+        néphrologue,
+        rhumatologue,
+        gastro-entérologue,
+        hématologue,
       ]
-    classes: [care-staff, infectious-patient-care, latex-gloves]
+    classes: [care-staff, residential-care-staff, infectious-patient-care, latex-gloves]
     main:
-      label: 'médecin, docteur : expositions principales'
+      label: 'médecin spécialiste : expositions principales'
       tables: [RG-40, RG-45, RG-76, RG-100, RA-33, RA-60]
   - label: urgentiste
     synonyms: [urgences, SAMU, SMUR, réanimation, réanimateur]
     classes: [care-staff, loads-patients, latex-gloves, disinfectants]
     main:
       label: 'urgentiste, urgences : expositions principales'
-      tables: [RG-40, RG-45, RG-76, RG-100, RA-33, RA-60]
+      tables: [RG-40, RG-45, RG-76, RG-100, RA-33]
   - label: chirurgien
-    synonyms: [chirurgienne, chirurgie, surgeon]
+    synonyms: [chirurgienne, surgeon]
     classes: [care-staff, latex-gloves, disinfectants, medical-radiation, hand-movements]
     links:
       RG-82: chirurgie orthopédique
       RG-89: salles d'opération
     main:
       label: 'chirurgien, chirurgienne : expositions principales'
-      tables: [RG-6, RG-45, RG-76, RG-95, RG-100, RA-20, RA-33, RA-44, RA-60]
+      tables: [RG-6, RG-45, RG-76, RG-95, RG-100, RA-20, RA-33, RA-44]
   - label: bloc opératoire
     synonyms: [IBODE, infirmier de bloc, infirmière de bloc, instrumentiste, operating theatre]
     classes:
@@ -208,7 +279,24 @@ entries:
       RG-82: chirurgie orthopédique
       RG-89: salles d'opération
     main:
-      label: 'bloc opératoire, IBODE, infirmier de bloc : expositions principales'
+      label: 'bloc opératoire, IBODE, infirmier de bloc, infirmière de bloc, instrumentiste : expositions principales'
+      tables: [RG-6, RG-45, RG-57, RG-76, RG-89, RG-95, RA-20, RA-33, RA-39, RA-44]
+  - label: chirurgie
+    synonyms: [service de chirurgie]
+    classes:
+      [
+        care-staff,
+        latex-gloves,
+        disinfectants,
+        medical-radiation,
+        loads-patients,
+        upper-limb-movements,
+      ]
+    links:
+      RG-82: chirurgie orthopédique
+      RG-89: salles d'opération
+    main:
+      label: 'chirurgie, service de chirurgie : expositions principales'
       tables: [RG-6, RG-45, RG-57, RG-76, RG-89, RG-95, RA-20, RA-33, RA-39, RA-44]
   - label: anesthésiste
     synonyms: [IADE, infirmier anesthésiste, infirmière anesthésiste, anaesthetist]
@@ -217,27 +305,27 @@ entries:
       RG-89: activités exposant à l'halothane
     main:
       label: 'anesthésiste, IADE : expositions principales'
-      tables: [RG-45, RG-76, RG-89, RG-95, RG-100, RA-33, RA-44, RA-60]
+      tables: [RG-45, RG-76, RG-89, RG-95, RG-100, RA-33, RA-44]
   - label: sage-femme
     synonyms: [maternité, maïeuticien, obstétricien, midwife]
     classes: [care-staff, latex-gloves, disinfectants, loads-patients, upper-limb-movements]
     links:
       RG-89: salles d'opération et d'accouchement
     main:
-      label: 'sage-femme, maternité : expositions principales'
-      tables: [RG-45, RG-57, RG-76, RG-95, RG-98, RG-100, RA-33, RA-39, RA-44, RA-60]
+      label: 'sage-femme, maternité, maïeuticien, obstétricien : expositions principales'
+      tables: [RG-45, RG-57, RG-76, RG-95, RG-98, RG-100, RA-33, RA-39, RA-44]
   - label: psychiatrie
     synonyms: [infirmier psychiatrique, infirmière psychiatrique]
     classes: [care-staff, chlorpromazine-treatment, loads-patients]
     main:
       label: 'psychiatrie, infirmier psychiatrique : expositions principales'
-      tables: [RG-38, RG-45, RG-76, RG-100, RA-33, RA-60]
+      tables: [RG-38, RG-45, RG-76, RG-100, RA-33]
   - label: dialyse
     synonyms: [hémodialyse]
     classes: [care-staff, latex-gloves, disinfectants, formaldehyde-disinfection, loads-patients]
     main:
       label: 'dialyse, hémodialyse : expositions principales'
-      tables: [RG-45, RG-76, RG-100, RA-33, RA-60]
+      tables: [RG-45, RG-76, RG-100, RA-33]
   - label: endoscopie
     synonyms: [désinfection des endoscopes]
     classes: [care-staff, latex-gloves, farm-allergens]
@@ -266,16 +354,24 @@ entries:
           travaux de désinfection et de stérilisation,
         ]
     main:
-      label: 'agent de stérilisation, stérilisation : expositions principales'
+      label: 'agent de stérilisation : expositions principales'
       tables: [RG-45, RG-57, RG-65, RG-66, RG-76, RA-33, RA-39, RA-44, RA-45]
   - label: kinésithérapeute
-    synonyms: [kiné, masseur-kinésithérapeute, kinésithérapie, physiotherapist]
+    synonyms:
+      [
+        kiné,
+        masseur-kinésithérapeute,
+        masseuse-kinésithérapeute,
+        kinésithérapie,
+        physiotherapist,
+        physiothérapeute,
+      ]
     classes: [allied-health-staff, loads-patients, upper-limb-movements]
     links:
       RG-45: actes de soins
       RG-46: les établissements de rééducation
     main:
-      label: 'kinésithérapeute, kiné, masseur-kinésithérapeute : expositions principales'
+      label: 'kinésithérapeute, masseur-kinésithérapeute : expositions principales'
       tables: [RG-57, RG-76, RG-98, RG-100, RA-39, RA-60]
   - label: ergothérapeute
     synonyms: [psychomotricien, psychomotricienne, occupational therapist]
@@ -291,11 +387,15 @@ entries:
     classes:
       [outpatient-care-staff, latex-gloves, disinfectants, methyl-methacrylate, repeated-gripping]
     main:
-      label: 'pédicure-podologue, podologue : expositions principales'
+      label: 'pédicure-podologue : expositions principales'
       tables: [RG-45, RG-57, RG-65, RA-33, RA-39, RA-44]
   - label: ophtalmologiste
     synonyms: [orthoptiste, ophtalmologue, ophtalmologie]
-    classes: [allied-health-staff]
+    links:
+      RG-40: personnel de soins et assimilé
+      RG-76: personnel de soins et assimilé
+      RG-80: personnel de soins et assimilé
+      RG-100: personnel de soins et assimilé
     main:
       label: 'ophtalmologiste, orthoptiste : expositions principales'
       tables: [RG-80]
@@ -362,7 +462,15 @@ entries:
       tables: [RG-25, RG-33, RG-57, RG-65, RG-70, RG-82, RA-39, RA-44]
   - label: manipulateur radio
     synonyms:
-      [manipulatrice radio, manipulateur en électroradiologie, manip radio, MERM, radiographer]
+      [
+        manipulatrice radio,
+        manipulateur en radiologie,
+        manipulatrice en radiologie,
+        manipulateur en électroradiologie,
+        manip radio,
+        MERM,
+        radiographer,
+      ]
     classes: [medical-radiation, care-staff, loads-patients, upper-limb-movements]
     main:
       label: 'manipulateur radio, manipulatrice radio : expositions principales'
@@ -396,7 +504,7 @@ entries:
       RG-66: de médicaments et de leurs précurseurs
       RG-100: pharmacies d'officine
     main:
-      label: 'pharmacien, pharmacienne, pharmacie : expositions principales'
+      label: 'pharmacien, pharmacienne : expositions principales'
       tables: [RG-41, RG-66, RG-100, RA-45]
   - label: technicien de laboratoire
     synonyms: [technicienne de laboratoire, laborantin, laborantine, laboratory technician]
@@ -421,7 +529,7 @@ entries:
     synonyms: [biologiste médical, biologie médicale]
     classes: [medical-laboratory, microbiology-laboratory, latex-gloves]
     main:
-      label: "laboratoire d'analyses médicales, biologiste médical : expositions principales"
+      label: "laboratoire d'analyses médicales, biologiste médical, biologie médicale : expositions principales"
       tables: [RG-40, RG-45, RG-55, RG-76, RG-100, RA-33]
   - label: microbiologiste
     synonyms: [bactériologiste, virologue, parasitologue, microbiologie]
@@ -491,7 +599,18 @@ entries:
       RG-100: soins et de prévention auprès des élèves et étudiants
   - label: aide à domicile
     synonyms:
-      [auxiliaire de vie, assistante de vie, ADVF, AVS, services à la personne, SAAD, home carer]
+      [
+        auxiliaire de vie,
+        assistante de vie,
+        ADVF,
+        AVS,
+        services à la personne,
+        SAAD,
+        home carer,
+        assistant de vie,
+        assistante de vie aux familles,
+        aide à la personne,
+      ]
     classes:
       [home-care-services, loads-patients, upper-limb-movements, cleaning-products, latex-gloves]
     main:
@@ -499,7 +618,7 @@ entries:
       tables: [RG-57, RG-98, RG-100, RA-39, RA-60]
   - label: accompagnant éducatif et social
     synonyms: [aide médico-psychologique, AMP, accompagnante éducative et sociale]
-    classes: [care-staff, childcare, loads-patients, upper-limb-movements]
+    classes: [care-staff, residential-care-staff, childcare, loads-patients, upper-limb-movements]
     main:
       label: 'accompagnant éducatif et social, aide médico-psychologique, AMP : expositions principales'
       tables: [RG-45, RG-57, RG-98, RG-100, RA-33, RA-39, RA-60]
@@ -547,15 +666,12 @@ entries:
     synonyms: [assistant maternel, nourrice, nounou, garde d'enfants, childminder]
     classes: [upper-limb-movements, kneeling]
   - label: ATSEM
-    synonyms: [agent des écoles maternelles, ASEM]
+    synonyms:
+      [agent des écoles maternelles, ASEM, agent territorial spécialisé des écoles maternelles]
     classes: [childcare, upper-limb-movements, kneeling, cleaning-products]
     main:
       label: 'ATSEM, agent des écoles maternelles : expositions principales'
       tables: [RG-57, RG-79, RA-39, RA-53]
-  - label: AESH
-    synonyms: [accompagnant d'élèves en situation de handicap]
-    links:
-      RG-45: actes de soins et d'hygiène corporels, de soutien
   - label: agent thermal
     synonyms:
       [hydrothérapeute, station thermale, thermalisme, thalassothérapie, balnéothérapie, spa]
@@ -579,8 +695,17 @@ entries:
       label: 'agent de chambre mortuaire, morgue : expositions principales'
       tables: [RG-40, RG-43, RG-45, RG-76, RA-28, RA-33]
   - label: agent funéraire
-    synonyms: [pompes funèbres, porteur funéraire, croque-mort, undertaker]
+    synonyms: [pompes funèbres, porteur funéraire, croque-mort, undertaker, agent de crématorium]
     classes: [mortuary-care, loads-funerals, raised-arms]
   - label: fossoyeur
     synonyms: [agent de cimetière, gravedigger]
     classes: [loads-funerals, digging-tools, upper-limb-movements]
+  - label: puéricultrice
+    synonyms: [puériculteur, pédiatrie, néonatologie]
+    classes: [care-staff, childcare, upper-limb-movements, latex-gloves, disinfectants, antibiotics]
+    main:
+      label: 'puéricultrice, puériculteur, pédiatrie, néonatologie : expositions principales'
+      tables: [RG-45, RG-57, RG-76, RG-95, RG-100, RA-33, RA-39, RA-44]
+  - label: médecin généraliste
+    synonyms: [cabinet médical, maison de santé, centre de santé, general practitioner]
+    classes: [outpatient-care-staff, latex-gloves]

@@ -11,10 +11,21 @@ entries:
         agent de fabrication,
         ouvrier spécialisé,
         factory worker,
+        ouvrier,
+        ouvrière,
+        usine,
       ]
     classes: [upper-limb-movements, loads-manufacturing]
   - label: conducteur de ligne
-    synonyms: [conductrice de ligne, conducteur de machine, opérateur sur machine, machine operator]
+    synonyms:
+      [
+        conductrice de ligne,
+        conducteur de machine,
+        opérateur sur machine,
+        machine operator,
+        pilote de ligne de production,
+        conducteur de ligne de production,
+      ]
     classes: [upper-limb-movements, loads-manufacturing]
   - label: monteur-assembleur
     synonyms: [monteuse-assembleuse, assembleur, agent de montage, assemblage, assembler]
@@ -66,7 +77,7 @@ entries:
       RA-19: production, transport et utilisation du benzène
       RA-21: préparation, emploi, manipulation des agents nocifs
     main:
-      label: 'industrie chimique, opérateur de la chimie : expositions principales'
+      label: 'industrie chimique, opérateur de la chimie, usine chimique, ouvrier de la chimie : expositions principales'
       tables: [RG-4, RG-15ter, RG-30, RG-65, RG-66, RG-84, RA-19, RA-47, RA-48]
   - label: chimiste
     synonyms:
@@ -84,7 +95,7 @@ entries:
       RA-19: réactif de laboratoire
       RA-21: préparation, emploi, manipulation des agents nocifs
     main:
-      label: 'chimiste, technicien chimiste : expositions principales'
+      label: 'chimiste, technicien chimiste, technicienne chimiste, aide-chimiste, laboratoire de chimie : expositions principales'
       tables: [RG-4, RG-12, RG-84, RA-19, RA-21, RA-48]
   - label: raffinerie
     synonyms: [pétrochimie, raffineur, raffinage du pétrole, industrie pétrolière, refinery]
@@ -143,7 +154,7 @@ entries:
       RG-25: dans certaines peintures
       RG-66: anhydrides d'acides volatils
     main:
-      label: "fabrication de peintures, fabrication d'encres : expositions principales"
+      label: "fabrication de peintures, fabrication d'encres, fabrication de vernis, fabrication de colles : expositions principales"
       tables: [RG-4, RG-15ter, RG-51, RG-62, RG-84, RA-19, RA-43, RA-44, RA-48]
   - label: fabrication de pesticides
     synonyms: [industrie phytosanitaire, agrochimie]
@@ -268,8 +279,7 @@ entries:
       label: 'stratifieur, stratifieuse : expositions principales'
       tables: [RG-51, RG-57, RG-66, RG-84, RA-39, RA-48]
   - label: industrie du caoutchouc
-    synonyms:
-      [caoutchoutier, vulcanisation, vulcaniseur, fabrication de pneus, rechapage, rubber worker]
+    synonyms: [caoutchoutier, fabrication de pneus, rubber worker]
     classes:
       [noise-plastics, cleaning-solvents, upper-limb-movements, loads-manufacturing, farm-allergens]
     links:
@@ -287,7 +297,28 @@ entries:
       RG-95: production et traitement du latex naturel
       RG-99: industrie des caoutchoucs synthétiques
     main:
-      label: 'industrie du caoutchouc, caoutchoutier : expositions principales'
+      label: 'industrie du caoutchouc, caoutchoutier, fabrication de pneus : expositions principales'
+      tables: [RG-4, RG-15ter, RG-42, RG-57, RG-65, RG-95, RA-39, RA-44, RA-46]
+  - label: vulcanisation
+    synonyms: [vulcaniseur, rechapage]
+    classes:
+      [noise-plastics, cleaning-solvents, upper-limb-movements, loads-manufacturing, farm-allergens]
+    links:
+      RG-4: dissolutions de caoutchouc
+      RG-4bis: dissolutions de caoutchouc
+      RG-15bis: caoutchouc, élastomères, plastomères
+      RG-15ter: vulcanisation dans l'industrie du caoutchouc
+      RG-22: vulcanisation à froid du caoutchouc
+      RG-25: mélanges de caoutchouterie
+      RG-36: huiles d'extension
+      RG-36bis: huiles d'extension
+      RG-65: mercapto-benzothiazole
+      RG-66: industrie des plastiques et du caoutchouc
+      RG-74: accélérateurs de vulcanisation
+      RG-95: production et traitement du latex naturel
+      RG-99: industrie des caoutchoucs synthétiques
+    main:
+      label: 'vulcanisation, vulcaniseur, rechapage : expositions principales'
       tables: [RG-4, RG-15ter, RG-42, RG-57, RG-65, RG-95, RA-39, RA-44, RA-46]
   - label: fabrication de mousses
     synonyms: [mousseur, injection de mousse]
@@ -334,6 +365,7 @@ entries:
         monteuse-câbleuse,
         industrie électronique,
         electronics assembler,
+        câbleur d'armoires,
       ]
     classes:
       [
@@ -478,3 +510,18 @@ entries:
       RG-65: hydroquinone
       RG-66: hydroquinone
       RA-34: ateliers d'imprimerie et de photographie
+  - label: vérificateur d'extincteurs
+    synonyms: [remplissage d'extincteurs]
+    links:
+      RG-11: remplissage et utilisation des extincteurs
+      RG-26: remplissage et utilisation des extincteurs
+  - label: gonflage de ballons
+    synonyms: [aérostier]
+    links:
+      RG-21: gonflement des ballons avec de l'hydrogène impur
+  - label: dépanneur en électroménager
+    synonyms: [réparateur d'électroménager]
+    classes: [repeated-gripping, kneeling, loads-delivery, rosin-flux]
+    main:
+      label: 'dépanneur en électroménager : expositions principales'
+      tables: [RG-57, RG-79, RG-98, RA-39, RA-53, RA-57bis]

@@ -16,7 +16,7 @@ entries:
         incandescent-materials,
       ]
     main:
-      label: 'métallurgie, métallurgiste : expositions principales'
+      label: 'métallurgie, ouvrier métallurgiste, métallo, travail des métaux : expositions principales'
       tables:
         [RG-30, RG-36, RG-42, RG-57, RG-69, RG-98, RA-25, RA-29, RA-39, RA-46, RA-47, RA-57bis]
   - label: sidérurgiste
@@ -42,7 +42,7 @@ entries:
         ]
       RG-44: fumées, contenant des particules de fer
     main:
-      label: 'sidérurgiste, sidérurgie, aciérie : expositions principales'
+      label: 'sidérurgiste, sidérurgie, aciérie, aciériste, haut fourneau : expositions principales'
       tables: [RG-16bis, RG-30, RG-30bis, RG-42, RG-44, RG-71, RA-46, RA-47, RA-47bis]
   - label: fondeur
     synonyms: [fondeuse, fonderie, ouvrier de fonderie, foundry worker]
@@ -66,7 +66,7 @@ entries:
       RG-62: travaux exposant à l'inhalation ou à la manipulation
       RG-74: moules en fonderie
     main:
-      label: 'fondeur, fondeuse, fonderie : expositions principales'
+      label: 'fondeur, fondeuse, ouvrier de fonderie : expositions principales'
       tables: [RG-16bis, RG-25, RG-30, RG-42, RG-57, RG-71, RA-39, RA-46, RA-47]
   - label: mouleur-noyauteur
     synonyms: [noyauteur, noyautage, mouleur au sable, décocheur, décochage]
@@ -80,7 +80,7 @@ entries:
       RG-69: les fouloirs
       RG-74: moules en fonderie
     main:
-      label: 'mouleur-noyauteur, noyauteur : expositions principales'
+      label: 'mouleur-noyauteur, noyautage, mouleur au sable, décocheur, décochage : expositions principales'
       tables: [RG-25, RG-42, RG-43, RG-62, RG-74]
   - label: moulage sous pression
     synonyms: [mouleur sous pression]
@@ -223,7 +223,7 @@ entries:
         asbestos-heat-protection,
       ]
     main:
-      label: 'forgeron, forgeronne, forge : expositions principales'
+      label: 'forgeron, forgeronne : expositions principales'
       tables: [RG-42, RG-57, RG-69, RG-71, RA-29, RA-39, RA-46]
   - label: traitement thermique
     synonyms: [trempeur, trempe des métaux]
@@ -277,7 +277,7 @@ entries:
       RG-64: émanations d'oxyde de carbone provenant d'origines diverses
       RA-40: émanations d'oxyde de carbone provenant d'origines diverses
     main:
-      label: 'soudeur, soudeuse : expositions principales'
+      label: "soudeur, soudeuse, soudeur à l'arc, soudeur TIG, soudeur MIG : expositions principales"
       tables: [RG-30, RG-42, RG-44, RG-57, RG-69, RG-79, RA-29, RA-39, RA-46, RA-47, RA-53]
   - label: tuyauteur
     synonyms: [tuyauteuse, tuyauterie industrielle, pipefitter]
@@ -294,17 +294,7 @@ entries:
       label: 'tuyauteur, tuyauteuse : expositions principales'
       tables: [RG-30, RG-30bis, RG-42, RG-57, RG-79, RA-39, RA-46, RA-47, RA-47bis, RA-53]
   - label: usineur
-    synonyms:
-      [
-        usineuse,
-        usinage,
-        opérateur sur commande numérique,
-        opérateur CN,
-        régleur,
-        machine-outil,
-        mécanique de précision,
-        machinist,
-      ]
+    synonyms: [usineuse, usinage, mécanique de précision, machinist]
     classes:
       [
         cutting-fluids,
@@ -314,10 +304,23 @@ entries:
         loads-manufacturing,
       ]
     main:
-      label: 'usineur, usineuse, usinage : expositions principales'
+      label: 'usineur, usineuse, usinage, mécanique de précision : expositions principales'
+      tables: [RG-36, RG-36bis, RG-42, RG-57, RG-66bis, RG-101, RA-25, RA-39, RA-45, RA-46]
+  - label: opérateur sur commande numérique
+    synonyms: [opérateur CN, régleur]
+    classes:
+      [
+        cutting-fluids,
+        noise-metalwork,
+        chlorinated-degreasing,
+        upper-limb-movements,
+        loads-manufacturing,
+      ]
+    main:
+      label: 'opérateur sur commande numérique, opérateur CN, régleur : expositions principales'
       tables: [RG-36, RG-36bis, RG-42, RG-57, RG-66bis, RG-101, RA-25, RA-39, RA-45, RA-46]
   - label: tourneur
-    synonyms: [tourneuse, fraiseur, fraiseuse, tourneur-fraiseur, aléseur, perceur, lathe operator]
+    synonyms: [tourneuse, fraiseur, fraiseuse, tourneur-fraiseur, aléseur, lathe operator]
     classes:
       [
         cutting-fluids,
@@ -327,7 +330,7 @@ entries:
         loads-manufacturing,
       ]
     main:
-      label: 'tourneur, tourneuse, fraiseur : expositions principales'
+      label: 'tourneur, tourneuse, fraiseuse, tourneur-fraiseur, aléseur : expositions principales'
       tables: [RG-36, RG-36bis, RG-42, RG-57, RG-66bis, RG-101, RA-25, RA-39, RA-45, RA-46]
   - label: décolleteur
     synonyms: [décolleteuse, décolletage]
@@ -354,7 +357,7 @@ entries:
     synonyms: [outilleuse, mouliste, ajusteur-outilleur, toolmaker]
     classes: [cutting-fluids, carbide-sharpening, grinding, repeated-gripping]
     main:
-      label: 'outilleur, outilleuse : expositions principales'
+      label: 'outilleur, outilleuse, mouliste, ajusteur-outilleur : expositions principales'
       tables: [RG-36, RG-42, RG-57, RG-69, RG-70bis, RA-25, RA-29, RA-39, RA-46]
   - label: ajusteur
     synonyms: [ajusteuse, ajusteur-monteur, monteur mécanicien, fitter]
@@ -413,7 +416,7 @@ entries:
       RG-21: décapage des métaux
       RG-61: emploi du cadmium
     main:
-      label: 'traitement de surface, galvanoplastie : expositions principales'
+      label: 'traitement de surface, galvanoplastie, galvanoplaste, opérateur de traitement de surface, électrodéposition : expositions principales'
       tables: [RG-10, RG-10bis, RG-10ter, RG-37, RG-37bis, RG-101, RA-34]
   - label: chromeur
     synonyms: [chromeuse, chromage, chromage dur]
@@ -437,8 +440,9 @@ entries:
       tables: [RG-42, RG-70bis, RA-46]
   - label: bijoutier
     synonyms: [bijoutière, joaillier, joaillière, bijouterie, orfèvre, sertisseur, jeweller]
-    classes: [hand-movements, elbow-pressure, cadmium-brazing, nickel-plating]
+    classes: [hand-movements, elbow-pressure, cadmium-brazing]
     links:
+      RG-37: les oxydes et les sels de nickel
       RG-69: travaux de meulage et de polissage
       RA-29: travaux de meulage et de polissage
     main:
@@ -475,18 +479,10 @@ entries:
         kneeling,
       ]
     main:
-      label: 'mécanicien, mécanicienne : expositions principales'
+      label: 'mécanicien, mécanicienne, mécano : expositions principales'
       tables: [RG-30, RG-36, RG-42, RG-57, RG-69, RG-79, RA-25, RA-29, RA-39, RA-46, RA-47, RA-53]
-  - label: mécanicien automobile
-    synonyms:
-      [
-        garagiste,
-        garage,
-        mécanicienne automobile,
-        mécanicien auto,
-        réparation automobile,
-        car mechanic,
-      ]
+  - label: mécanicien auto
+    synonyms: [mécanicien automobile, mécanicienne automobile, car mechanic]
     classes:
       [
         lubricants,
@@ -501,7 +497,25 @@ entries:
         kneeling,
       ]
     main:
-      label: 'mécanicien automobile, garagiste, garage : expositions principales'
+      label: 'mécanicien auto, mécanicien automobile, mécanicienne automobile : expositions principales'
+      tables: [RG-30, RG-36, RG-42, RG-57, RG-69, RG-79, RA-25, RA-29, RA-39, RA-46, RA-47, RA-53]
+  - label: garagiste
+    synonyms: [garage, réparation automobile]
+    classes:
+      [
+        lubricants,
+        used-engine-oil,
+        petrol-handling,
+        chlorinated-degreasing,
+        asbestos-maintenance,
+        impact-wrenches,
+        noise-engines,
+        engine-exhaust,
+        upper-limb-movements,
+        kneeling,
+      ]
+    main:
+      label: 'garagiste, garage, réparation automobile : expositions principales'
       tables: [RG-30, RG-36, RG-42, RG-57, RG-69, RG-79, RA-25, RA-29, RA-39, RA-46, RA-47, RA-53]
   - label: mécanicien poids lourds
     synonyms: [mécanicien d'engins, diéséliste, hydraulicien]
@@ -540,7 +554,7 @@ entries:
       RA-59: entretien des machines destinées à l'application des pesticides
       RA-61: entretien des machines destinées à l'application des pesticides
     main:
-      label: 'mécanicien agricole, mécanicien de motoculture : expositions principales'
+      label: 'mécanicien agricole, mécanicien de motoculture, réparateur de matériel agricole, machinisme agricole : expositions principales'
       tables: [RG-36, RG-42, RG-57, RG-69, RG-79, RG-102, RA-19, RA-25, RA-29, RA-39, RA-46, RA-58]
   - label: mécanicien moto
     synonyms: [mécanicien deux-roues]
@@ -593,19 +607,32 @@ entries:
         sanders,
         upper-limb-movements,
       ]
+    links:
+      RG-15ter: travaux exposant aux amines aromatiques visées
     main:
       label: 'peintre automobile, peintre en carrosserie : expositions principales'
       tables: [RG-51, RG-57, RG-62, RG-84, RA-39, RA-43, RA-44, RA-48]
   - label: peintre industriel
-    synonyms:
+    synonyms: [peintre anticorrosion, peintre aéronautique]
+    classes:
       [
-        peinture au pistolet,
-        pistoleur,
-        peintre anticorrosion,
-        peintre aéronautique,
-        thermolaquage,
-        spray painter,
+        polyurethane-coatings,
+        epoxy-resins,
+        amine-hardeners,
+        solvent-coatings,
+        benzene-coatings,
+        chromate-primers,
+        lead-paint,
+        upper-limb-movements,
       ]
+    links:
+      RG-15ter: travaux exposant aux amines aromatiques visées
+      RG-66: triglycidyl isocyanurate
+    main:
+      label: 'peintre industriel, peintre anticorrosion, peintre aéronautique : expositions principales'
+      tables: [RG-51, RG-57, RG-62, RG-66, RG-84, RA-39, RA-43, RA-44, RA-48]
+  - label: peinture au pistolet
+    synonyms: [pistoleur, cabine de peinture, spray painter]
     classes:
       [
         polyurethane-coatings,
@@ -620,7 +647,7 @@ entries:
     links:
       RG-66: triglycidyl isocyanurate
     main:
-      label: 'peintre industriel, peinture au pistolet : expositions principales'
+      label: 'peinture au pistolet, pistoleur, cabine de peinture : expositions principales'
       tables: [RG-51, RG-57, RG-62, RG-66, RG-84, RA-39, RA-43, RA-44, RA-48]
   - label: monteur de pneus
     synonyms: [monteur en pneumatiques, centre auto, tyre fitter]
@@ -638,16 +665,7 @@ entries:
     synonyms: [radiatoriste, étameur, étamage]
     classes: [lead-solder]
   - label: technicien de maintenance
-    synonyms:
-      [
-        technicienne de maintenance,
-        agent de maintenance,
-        maintenance industrielle,
-        mécanicien d'entretien,
-        mécanicien industriel,
-        électromécanicien,
-        maintenance technician,
-      ]
+    synonyms: [technicienne de maintenance, agent de maintenance, maintenance technician]
     classes:
       [
         lubricants,
@@ -660,6 +678,21 @@ entries:
       ]
     main:
       label: 'technicien de maintenance, technicienne de maintenance, agent de maintenance : expositions principales'
+      tables: [RG-30, RG-30bis, RG-36, RG-42, RG-57, RG-101, RA-25, RA-39, RA-46, RA-47, RA-47bis]
+  - label: maintenance industrielle
+    synonyms: [mécanicien industriel, électromécanicien]
+    classes:
+      [
+        lubricants,
+        cleaning-solvents,
+        chlorinated-degreasing,
+        asbestos-maintenance,
+        grinding,
+        upper-limb-movements,
+        kneeling,
+      ]
+    main:
+      label: 'maintenance industrielle, mécanicien industriel, électromécanicien : expositions principales'
       tables: [RG-30, RG-30bis, RG-36, RG-42, RG-57, RG-101, RA-25, RA-39, RA-46, RA-47, RA-47bis]
   - label: construction automobile
     synonyms: [industrie automobile, ouvrier automobile, monteur automobile, usine automobile]
@@ -692,7 +725,7 @@ entries:
         upper-limb-movements,
       ]
     main:
-      label: 'construction aéronautique, aéronautique : expositions principales'
+      label: 'construction aéronautique : expositions principales'
       tables: [RG-10, RG-42, RG-51, RG-57, RG-69, RG-84, RA-29, RA-34, RA-39, RA-44, RA-46, RA-48]
   - label: mécanicien aéronautique
     synonyms: [mécanicien avion, aircraft mechanic]
@@ -774,3 +807,27 @@ entries:
     main:
       label: 'ferrailleur, récupérateur de métaux : expositions principales'
       tables: [RG-1, RG-42, RG-57, RG-61, RG-61bis, RG-98, RA-18, RA-39, RA-46]
+  - label: thermolaqueur
+    synonyms: [thermolaquage, peinture en poudre]
+    classes: [epoxy-resins, upper-limb-movements]
+    links:
+      RG-66: triglycidyl isocyanurate
+      RA-45: manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits
+  - label: galvaniseur
+    synonyms: [galvanisation]
+    classes: [lead-handling, upper-limb-movements, loads-manufacturing]
+    links:
+      RG-21: décapage des métaux
+  - label: modeleur
+    synonyms: [modeleuse, maquettiste industriel]
+    classes:
+      [wood-dust, epoxy-resins, amine-hardeners, polyurethane-adhesives, sanders, repeated-gripping]
+    main:
+      label: 'modeleur : expositions principales'
+      tables: [RG-47, RG-51, RG-57, RA-36, RA-39, RA-44]
+  - label: technicien éolien
+    synonyms: [maintenance d'éoliennes]
+    classes: [upper-limb-movements, climbing, kneeling, lubricants, epoxy-resins]
+    main:
+      label: 'technicien éolien : expositions principales'
+      tables: [RG-57, RG-79, RA-39, RA-53]

@@ -1,8 +1,8 @@
 # Mines, quarries, glass, ceramics and building materials.
 
 entries:
-  - label: mineur
-    synonyms: [mineur de fond, mine, industrie minière, galibot, porion, miner]
+  - label: mine
+    synonyms: [industrie minière]
     classes:
       [
         underground-mining,
@@ -15,10 +15,26 @@ entries:
         loads-mining,
       ]
     main:
-      label: 'mineur, mineur de fond, mine : expositions principales'
+      label: 'mine, industrie minière : expositions principales'
+      tables: [RG-25, RG-42, RG-44, RG-79, RG-91, RG-94, RA-46, RA-53]
+  - label: mineur
+    synonyms: [mineur de fond, galibot, porion, mineworker]
+    classes:
+      [
+        underground-mining,
+        coal-mining,
+        iron-mining,
+        silica-extraction,
+        jackhammers,
+        upper-limb-movements,
+        kneeling,
+        loads-mining,
+      ]
+    main:
+      label: 'mineur, mineur de fond, galibot, porion : expositions principales'
       tables: [RG-25, RG-42, RG-44, RG-79, RG-91, RG-94, RA-46, RA-53]
   - label: mineur de charbon
-    synonyms: [houillères, mine de charbon, charbonnages, haveur, coal miner]
+    synonyms: [houillères, haveur, coal miner]
     classes:
       [
         underground-mining,
@@ -30,7 +46,22 @@ entries:
         loads-mining,
       ]
     main:
-      label: 'mineur de charbon, houillères : expositions principales'
+      label: 'mineur de charbon, houillères, haveur : expositions principales'
+      tables: [RG-25, RG-42, RG-69, RG-79, RG-91, RG-93, RA-29, RA-46, RA-53]
+  - label: mine de charbon
+    synonyms: [Charbonnages de France]
+    classes:
+      [
+        underground-mining,
+        coal-mining,
+        silica-extraction,
+        jackhammers,
+        upper-limb-movements,
+        kneeling,
+        loads-mining,
+      ]
+    main:
+      label: 'mine de charbon, Charbonnages de France : expositions principales'
       tables: [RG-25, RG-42, RG-69, RG-79, RG-91, RG-93, RA-29, RA-46, RA-53]
   - label: mineur de fer
     synonyms: [mine de fer]
@@ -171,7 +202,7 @@ entries:
       RG-71bis: surveillance de la marche des fours à verre
       RG-75: pigments contenant du sélénium
     main:
-      label: 'verrier, verrière, verrerie : expositions principales'
+      label: 'verrier, verrière, verrerie, industrie du verre, ouvrier verrier : expositions principales'
       tables: [RG-25, RG-42, RG-57, RG-71, RG-71bis, RA-39]
   - label: souffleur de verre
     synonyms:

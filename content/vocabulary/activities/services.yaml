@@ -28,7 +28,16 @@ entries:
       tables: [RG-57, RG-65, RG-66, RG-76, RG-79, RG-95, RA-39, RA-44, RA-45, RA-53]
   - label: femme de ménage
     synonyms:
-      [aide ménagère, homme de ménage, ménage, employée de maison, employé de maison, housekeeper]
+      [
+        aide ménagère,
+        homme de ménage,
+        ménage,
+        employée de maison,
+        employé de maison,
+        housekeeper,
+        employé familial,
+        employée familiale,
+      ]
     classes: [upper-limb-movements, kneeling, cleaning-products, latex-gloves]
   - label: femme de chambre
     synonyms: [valet de chambre, gouvernante, employé d'étage, hôtellerie, hôtel, chambermaid]
@@ -54,6 +63,8 @@ entries:
   - label: agent de tri des déchets
     synonyms:
       [
+        agent de tri,
+        agente de tri,
         centre de tri,
         déchetterie,
         déchèterie,
@@ -97,7 +108,7 @@ entries:
       RG-7: travaux effectués dans les égouts
       RG-66bis: piscines, égouts
     main:
-      label: 'égoutier, égoutière, égout, assainissement : expositions principales'
+      label: 'égoutier, égoutière, assainissement : expositions principales'
       tables: [RG-7, RG-19, RG-45, RA-5, RA-33]
   - label: vidangeur
     synonyms: [hydrocureur, vidange de fosses, curage de canalisations]
@@ -172,7 +183,7 @@ entries:
     links:
       RG-65: [colophane et ses dérivés, acrylates et méthacrylates]
     main:
-      label: 'esthéticienne, esthéticien : expositions principales'
+      label: 'esthéticienne : expositions principales'
       tables: [RG-57, RG-65, RG-66, RA-39, RA-44, RA-45]
   - label: prothésiste ongulaire
     synonyms: [onglerie, manucure, styliste ongulaire, pose de faux ongles, nail technician]
@@ -230,6 +241,13 @@ entries:
         primeur,
         libraire,
         shop assistant,
+        épicerie,
+        vendeur en prêt-à-porter,
+        conseiller de vente,
+        conseillère de vente,
+        quincaillier,
+        brocanteur,
+        marchandiseur,
       ]
     classes: [upper-limb-movements, loads-storage]
   - label: pompiste
@@ -242,6 +260,8 @@ entries:
         assistante de direction,
         assistante administrative,
         assistant administratif,
+        assistante commerciale,
+        assistant commercial,
         dactylo,
         secretary,
       ]
@@ -258,6 +278,9 @@ entries:
         guichetier,
         guichetière,
         office worker,
+        aide-comptable,
+        juriste,
+        agent d'assurance,
       ]
     classes: [hand-movements, elbow-pressure]
   - label: opérateur de saisie
@@ -277,7 +300,16 @@ entries:
     classes: [hand-movements, elbow-pressure]
   - label: téléconseiller
     synonyms:
-      [téléconseillère, téléopérateur, téléopératrice, centre d'appels, standardiste, call centre]
+      [
+        téléconseillère,
+        téléopérateur,
+        téléopératrice,
+        centre d'appels,
+        standardiste,
+        call centre,
+        télévendeur,
+        télévendeuse,
+      ]
     classes: [hand-movements, elbow-pressure]
   - label: bibliothécaire
     synonyms: [archiviste, documentaliste, librarian]
@@ -287,15 +319,15 @@ entries:
   - label: pompier
     synonyms:
       [sapeur-pompier, pompière, soldat du feu, SDIS, lutte contre les incendies, firefighter]
-    classes: [emergency-services, loads-stretchers, furnace-gases, asbestos-heat-protection]
+    classes: [emergency-services, loads-stretchers, furnace-gases]
     links:
       RG-16bis: lutte contre les incendies
       RG-19: de secours et de sauvetage en milieu aquatique naturel
-      RG-30: [lutte contre les incendies, port habituel de vêtements contenant de l'amiante]
+      RG-30: lutte contre les incendies
       RG-43bis: travaux d'extinction d'incendies
     main:
       label: 'pompier, sapeur-pompier : expositions principales'
-      tables: [RG-16bis, RG-30, RG-43bis, RG-45, RG-98, RA-47]
+      tables: [RG-16bis, RG-30, RG-43bis, RG-45, RG-98]
   - label: secouriste
     synonyms: [sauveteur, sauveteuse, sécurité civile, rescuer]
     classes: [emergency-services, loads-stretchers]
@@ -311,10 +343,6 @@ entries:
   - label: surveillant pénitentiaire
     synonyms: [surveillante pénitentiaire, gardien de prison, prison, prison officer]
     classes: [emergency-services]
-  - label: agent de sécurité
-    synonyms: [agente de sécurité, vigile, SSIAP, security guard]
-    links:
-      RG-45: services de secours et de sécurité
   - label: militaire
     synonyms: [soldat, armée, artilleur, démineur, artificier]
     classes: [noise-explosives]
@@ -334,7 +362,7 @@ entries:
       label: 'maître-nageur, maître-nageuse, piscine : expositions principales'
       tables: [RG-46, RG-66, RA-15, RA-45]
   - label: pisciniste
-    synonyms: [agent de piscine, entretien de piscines]
+    synonyms: [agent de piscine, entretien de piscines, piscinier]
     classes: [swimming-pools, cleaning-products]
     links:
       RG-40: [travaux d'entretien des piscines et aquarium, travaux en milieu aquatique]

@@ -6,7 +6,6 @@ entries:
       [
         manutention manuelle,
         manutention,
-        port de charges,
         charges lourdes,
         porter des charges,
         soulever des charges,
@@ -21,6 +20,16 @@ entries:
       RA-57bis: manutention manuelle habituelle de charges lourdes
     main:
       label: 'port de charges lourdes, manutention manuelle : atteintes du rachis lombaire'
+      tables: [RG-98, RA-57bis]
+  - label: port de charges
+    synonyms: [manutention de charges]
+    links:
+      RG-79: ports de charges exécutés habituellement en position agenouillée ou accroupie
+      RG-98: manutention manuelle habituelle de charges lourdes
+      RA-53: ports de charges exécutés habituellement en position agenouillée ou accroupie
+      RA-57bis: manutention manuelle habituelle de charges lourdes
+    main:
+      label: 'port de charges, manutention de charges : atteintes du rachis lombaire'
       tables: [RG-98, RA-57bis]
   - label: manutention de patients
     synonyms: [manutention de personnes, transfert de patients, port de malades, patient handling]
@@ -298,7 +307,7 @@ entries:
     synonyms: [déflocage, retrait d'amiante, décalorifugeage, asbestos removal]
     classes: [asbestos-removal]
   - label: soudage
-    synonyms: [soudure, soudage à l'arc, soudure à l'arc, poste à souder, welding]
+    synonyms: [soudure, welding]
     classes:
       [
         arc-welding,
@@ -405,8 +414,7 @@ entries:
       label: 'désinfection : expositions principales'
       tables: [RG-43, RG-65, RG-66, RA-28, RA-44, RA-45]
   - label: épandage de pesticides
-    synonyms:
-      [traitement des cultures, traitement phytosanitaire, pulvérisateur, sulfatage, crop spraying]
+    synonyms: [traitement des cultures, pulvérisateur, sulfatage, crop spraying]
     classes: [pesticide-use, insecticide-use, herbicide-use]
     main:
       label: 'épandage de pesticides, traitement des cultures : expositions principales'
@@ -436,6 +444,8 @@ entries:
   - label: travail en forêt
     synonyms: [milieu forestier]
     classes: [forests]
+    links:
+      RG-19: forêt, bois, bocage, steppe ou lande
   - label: contact avec les animaux
     synonyms: [soins aux animaux, travail avec des animaux]
     classes:
@@ -453,7 +463,7 @@ entries:
       RG-68: léporidés, de petits rongeurs et d'animaux à fourrure
       RA-7: léporidés, de petits rongeurs et d'animaux à fourrure
     main:
-      label: 'contact avec les animaux, soins aux animaux : expositions principales'
+      label: 'contact avec les animaux, soins aux animaux, travail avec des animaux : expositions principales'
       tables: [RG-19, RG-24, RG-46, RG-53, RG-66, RG-86, RA-5, RA-6, RA-15, RA-45, RA-49, RA-50]
   - label: contact avec le sang
     synonyms:
@@ -473,7 +483,7 @@ entries:
     classes: [care-staff, infectious-patient-care]
     main:
       label: 'contact avec des malades : expositions principales'
-      tables: [RG-40, RG-45, RG-76, RG-100, RA-33, RA-60]
+      tables: [RG-40, RG-45, RG-76, RG-100, RA-33]
   - label: port de gants
     synonyms: [gants en caoutchouc]
     classes: [latex-gloves]
@@ -537,3 +547,13 @@ entries:
     classes: [flight-duty]
     links:
       RG-29: interventions en milieu hyperbare
+  - label: soudage à l'arc
+    synonyms: [soudure à l'arc, poste à souder, arc welding]
+    classes:
+      [arc-welding, cadmium-brazing, lead-paint, asbestos-heat-protection, incandescent-materials]
+    main:
+      label: "soudage à l'arc, soudure à l'arc : expositions principales"
+      tables: [RG-44]
+  - label: transpalette manuel
+    synonyms: [transpalette, tire-palette]
+    classes: [loads-storage, upper-limb-movements]

@@ -14,6 +14,12 @@ entries:
         transport routier,
         lorry driver,
         truck driver,
+        chauffeur,
+        conducteur de poids lourd,
+        chauffeur de camion,
+        chauffeur de benne,
+        grumier,
+        transport de marchandises,
       ]
     classes: [truck-driving, loads-freight, upper-limb-movements]
     main:
@@ -23,7 +29,7 @@ entries:
     synonyms: [livreur, livreuse, conducteur-livreur, livraison, messagerie, delivery driver]
     classes: [loads-delivery, truck-driving, upper-limb-movements]
     main:
-      label: 'chauffeur-livreur, livreur, livreuse : expositions principales'
+      label: 'chauffeur-livreur, livreuse : expositions principales'
       tables: [RG-97, RG-98, RA-57, RA-57bis]
   - label: chauffeur-citernier
     synonyms: [citernier, transport de carburant]
@@ -31,7 +37,7 @@ entries:
     links:
       RG-99: transport de gaz de pétrole liquéfié
     main:
-      label: 'chauffeur-citernier, citernier : expositions principales'
+      label: 'chauffeur-citernier : expositions principales'
       tables: [RG-4, RG-97, RA-19, RA-57]
   - label: conducteur de bus
     synonyms:
@@ -42,10 +48,12 @@ entries:
         conducteur de tramway,
         machiniste-receveur,
         bus driver,
+        conducteur d'autocar,
+        autocariste,
       ]
     classes: [upper-limb-movements]
-  - label: taxi conventionné
-    synonyms: [transport de malades assis]
+  - label: chauffeur de taxi conventionné
+    synonyms: [chauffeur de taxi, taxi conventionné, transport de malades assis]
     links:
       RG-100: transport et d'accompagnement des malades
   - label: coursier à vélo
@@ -76,7 +84,7 @@ entries:
       label: 'préparateur de commandes, préparatrice de commandes : expositions principales'
       tables: [RG-57, RG-98, RA-39, RA-57bis]
   - label: logistique
-    synonyms: [entrepôt, agent logistique, plateforme logistique, warehouse]
+    synonyms: [entrepôt, agent logistique, plateforme logistique, warehouse, logisticien]
     classes: [loads-storage, loads-freight, forklift-driving, upper-limb-movements]
   - label: déménageur
     synonyms: [déménageuse, déménagement, garde-meubles, removal worker]
@@ -105,7 +113,7 @@ entries:
     synonyms: [marinière, batelier, batelière, péniche, transport fluvial]
     classes: [boats-and-ports, noise-engines, loads-freight]
   - label: marin
-    synonyms: [matelot, marine marchande, sailor]
+    synonyms: [matelot, marine marchande, sailor, lamaneur, bosco]
     classes:
       [boats-and-ports, noise-engines, loads-freight, asbestos-maintenance, upper-limb-movements]
   - label: bagagiste
@@ -129,3 +137,9 @@ entries:
   - label: conducteur de train
     synonyms: [conductrice de train, conducteur de locomotive, train driver]
     classes: [noise-engines]
+  - label: dépanneur-remorqueur
+    synonyms: [dépanneur automobile]
+    classes: [truck-driving, lubricants, upper-limb-movements, kneeling]
+    main:
+      label: 'dépanneur-remorqueur : expositions principales'
+      tables: [RG-57, RG-97, RA-39, RA-57]

@@ -2,7 +2,7 @@
 
 entries:
   - label: menuisier
-    synonyms: [menuisière, menuiserie, menuisier poseur, menuisier agenceur, agenceur, joiner]
+    synonyms: [menuisière, joiner]
     classes:
       [
         wood-dust,
@@ -19,7 +19,28 @@ entries:
         asbestos-cutting,
       ]
     main:
-      label: 'menuisier, menuisière, menuiserie : expositions principales'
+      label: 'menuisier, menuisière : expositions principales'
+      tables:
+        [RG-42, RG-47, RG-57, RG-69, RG-79, RG-98, RA-29, RA-36, RA-39, RA-46, RA-53, RA-57bis]
+  - label: menuiserie
+    synonyms: [menuisier poseur, agenceur]
+    classes:
+      [
+        wood-dust,
+        wood-moulds,
+        noise-woodworking,
+        sanders,
+        nailers,
+        upper-limb-movements,
+        kneeling,
+        loads-construction,
+        solvent-coatings,
+        polyurethane-adhesives,
+        formaldehyde-adhesives,
+        asbestos-cutting,
+      ]
+    main:
+      label: 'menuiserie, menuisier poseur, agenceur : expositions principales'
       tables:
         [RG-42, RG-47, RG-57, RG-69, RG-79, RG-98, RA-29, RA-36, RA-39, RA-46, RA-53, RA-57bis]
   - label: menuisier aluminium
@@ -52,7 +73,7 @@ entries:
       label: 'ébéniste, ébénisterie : expositions principales'
       tables: [RG-42, RG-47, RG-57, RG-62, RG-69, RG-84, RA-29, RA-36, RA-39, RA-43, RA-46, RA-48]
   - label: scieur
-    synonyms: [scieuse, scierie, ouvrier de scierie, sawmill]
+    synonyms: [scieuse, scierie, ouvrier de scierie, sawmill, déligneur]
     classes:
       [
         wood-dust,
@@ -69,7 +90,7 @@ entries:
       RA-13bis: traitements des bois coupés
       RA-56: manipulation et de sciage du bois
     main:
-      label: 'scieur, scieuse, scierie : expositions principales'
+      label: 'scieur, scieuse, ouvrier de scierie, déligneur : expositions principales'
       tables: [RG-42, RG-47, RG-57, RG-98, RA-36, RA-39, RA-46, RA-57bis]
   - label: toupilleur
     synonyms: [opérateur sur machines à bois, tourneur sur bois, sculpteur sur bois, woodworker]
@@ -149,7 +170,7 @@ entries:
       RA-34: chromates et bichromates alcalins
       RA-36: manipulation, traitement et usinage des bois
     main:
-      label: 'traitement du bois, traitement des charpentes : expositions principales'
+      label: 'traitement du bois, traitement des charpentes, imprégnation du bois, traitement anti-termites : expositions principales'
       tables: [RG-14, RG-20, RG-102, RA-10, RA-13, RA-13bis, RA-58, RA-59, RA-61]
   - label: tapissier
     synonyms: [tapissière, tapissier d'ameublement, matelassier, upholsterer]
@@ -191,7 +212,8 @@ entries:
       label: 'fileur, fileuse, filature : expositions principales'
       tables: [RG-42, RG-66, RG-90, RA-45, RA-54]
   - label: tisserand
-    synonyms: [tisserande, tisseur, tisseuse, tissage, métier à tisser, weaver]
+    synonyms:
+      [tisserande, tisseur, tisseuse, tissage, métier à tisser, weaver, tulliste, passementier]
     classes: [upper-limb-movements]
     links:
       RG-42: tissage sur métiers ou machines à tisser
@@ -233,9 +255,15 @@ entries:
         brodeuse,
         bonnetière,
         machine à coudre,
-        seamstress,
+        dressmaker,
+        brodeur,
+        modiste,
+        confectionneur,
+        confectionneuse,
+        coupeur en confection,
+        retoucheur,
       ]
-    classes: [upper-limb-movements, elbow-pressure]
+    classes: [upper-limb-movements]
   - label: pressing
     synonyms:
       [
@@ -270,7 +298,7 @@ entries:
       RG-66bis: utilisation de détergents et de lessives
     main:
       label: 'blanchisseur, blanchisseuse, blanchisserie, lingère : expositions principales'
-      tables: [RG-45, RG-57, RG-65, RG-66, RG-76, RA-33, RA-39, RA-44, RA-45]
+      tables: [RG-57, RG-65, RG-66, RG-76, RA-39, RA-44, RA-45]
   - label: repasseur
     synonyms: [repasseuse, repassage]
     classes: [upper-limb-movements]
@@ -287,7 +315,7 @@ entries:
       RA-28bis: traitement des peaux
       RA-34: traitement des peaux
     main:
-      label: 'tanneur, tanneuse, tannerie : expositions principales'
+      label: 'tanneur, tanneuse, tannerie, tannage, mégissier, mégisserie, corroyeur : expositions principales'
       tables: [RG-10, RG-15ter, RG-18, RG-43, RG-57, RG-88, RA-4, RA-28, RA-34, RA-39]
   - label: cordonnier
     synonyms: [cordonnière, cordonnerie, bottier, industrie de la chaussure, shoemaker]
@@ -364,3 +392,18 @@ entries:
           en contact avec des animaux atteints,
         ]
       RA-51: traitement de suints
+  - label: industrie du bois
+    synonyms: [ouvrier du bois, métiers du bois]
+    classes:
+      [
+        wood-dust,
+        wood-moulds,
+        noise-woodworking,
+        sanders,
+        formaldehyde-adhesives,
+        upper-limb-movements,
+        loads-manufacturing,
+      ]
+    main:
+      label: 'industrie du bois, ouvrier du bois, métiers du bois : expositions principales'
+      tables: [RG-42, RG-47, RG-57, RG-69, RG-98, RA-29, RA-36, RA-39, RA-46, RA-57bis]
