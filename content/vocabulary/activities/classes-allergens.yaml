@@ -50,8 +50,8 @@ classes:
       RG-66: pollens et spores
       RA-44: manipulation ou emploi habituels, dans l'activité professionnelle, de tous produits
       RA-45: manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits
-  - id: farm-allergens
-    label: produits allergisants du travail agricole
+  - id: allergenic-products
+    label: manipulation de produits allergisants
     links:
       RA-44: manipulation ou emploi habituels, dans l'activité professionnelle, de tous produits
       RA-45: manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits

@@ -274,7 +274,7 @@ entries:
         upper-limb-movements,
         climbing,
         sweet-fruit,
-        farm-allergens,
+        allergenic-products,
         farm-work,
       ]
     links:
@@ -284,7 +284,7 @@ entries:
       tables: [RG-57, RG-98, RG-102, RA-39, RA-57, RA-57bis, RA-58, RA-59, RA-61]
   - label: cueilleur
     synonyms: [cueilleuse, cueillette de fruits, tri de fruits, station fruitière, fruit picker]
-    classes: [upper-limb-movements, loads-farming, treated-crops, sweet-fruit, farm-allergens]
+    classes: [upper-limb-movements, loads-farming, treated-crops, sweet-fruit, allergenic-products]
     main:
       label: 'cueilleur, cueilleuse : expositions principales'
       tables: [RG-57, RG-98, RA-39, RA-57bis]
@@ -354,7 +354,7 @@ entries:
       tables:
         [RG-42, RG-57, RG-65, RG-69, RG-79, RG-102, RA-29, RA-39, RA-46, RA-57bis, RA-58, RA-61]
   - label: espaces verts
-    synonyms: [agent des espaces verts, agent d'entretien des espaces verts]
+    synonyms: [agent des espaces verts]
     classes:
       [
         garden-machinery,
@@ -374,7 +374,7 @@ entries:
       RA-35: dans les entreprises paysagistes
       RA-57: tondeuses autoportées
     main:
-      label: "espaces verts, agent des espaces verts, agent d'entretien des espaces verts : expositions principales"
+      label: 'espaces verts, agent des espaces verts : expositions principales'
       tables:
         [RG-42, RG-57, RG-65, RG-69, RG-79, RG-102, RA-29, RA-39, RA-46, RA-57bis, RA-58, RA-61]
   - label: jardinier
@@ -424,7 +424,7 @@ entries:
         pesticide-use,
         upper-limb-movements,
         loads-farming,
-        farm-allergens,
+        allergenic-products,
       ]
     links:
       RG-66: pollens et spores
@@ -472,7 +472,7 @@ entries:
       tables: [RG-19, RG-57, RG-98, RA-5, RA-39, RA-57bis]
   - label: applicateur de produits phytosanitaires
     synonyms: [applicatrice de produits phytosanitaires]
-    classes: [pesticide-use, insecticide-use, herbicide-use, farm-allergens]
+    classes: [pesticide-use, insecticide-use, herbicide-use, allergenic-products]
     links:
       RG-65: dithiocarbamates
       RG-66: utilisation de fungicides
@@ -752,7 +752,7 @@ entries:
     classes: [animal-allergens, loads-farming, farm-work]
   - label: éleveur d'insectes
     synonyms: [sériciculteur, magnanerie]
-    classes: [farm-allergens]
+    classes: [allergenic-products]
     links:
       RG-66: arthropodes et de leurs larves
       RG-66bis: les arthropodes
@@ -1066,7 +1066,7 @@ entries:
       tables: [RG-42, RG-57, RG-88, RA-39, RA-46, RA-51]
   - label: goémonier
     synonyms: [algoculteur, récolte d'algues]
-    classes: [farm-allergens]
+    classes: [allergenic-products]
     links:
       RG-66bis: l'utilisation des algues et alginates
   - label: marchand de bestiaux

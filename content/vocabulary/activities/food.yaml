@@ -21,7 +21,7 @@ entries:
       tables: [RG-57, RG-65, RG-66, RA-39, RA-44, RA-45]
   - label: chocolatier
     synonyms: [chocolatière, confiseur, confiseuse, confiserie, confiturier, glacier]
-    classes: [sweet-fruit, upper-limb-movements, farm-allergens]
+    classes: [sweet-fruit, upper-limb-movements, allergenic-products]
   - label: meunier
     synonyms: [meunière, minoterie, minotier, meunerie, semoulerie, miller]
     classes: [flour-dust, grain-dust, noise-food-processing, loads-storage, rodents]
@@ -39,7 +39,8 @@ entries:
       tables: [RG-40, RG-57, RG-88, RG-92, RG-98, RA-16, RA-39, RA-51, RA-55, RA-57bis]
   - label: charcutier
     synonyms: [charcutière, charcuterie, salaison, salaisonnier, boyaudier]
-    classes: [butchery, upper-limb-movements, loads-storage, noise-food-processing, farm-allergens]
+    classes:
+      [butchery, upper-limb-movements, loads-storage, noise-food-processing, allergenic-products]
     links:
       RG-66bis: charcuterie
     main:
@@ -76,7 +77,7 @@ entries:
       tables: [RG-24, RG-42, RG-53, RG-57, RG-88, RG-98, RA-6, RA-39, RA-46, RA-49, RA-51, RA-57bis]
   - label: abattage de volailles
     synonyms: [volailler, volaillère, découpe de volailles, accrocheur de volailles, plumage]
-    classes: [birds, upper-limb-movements, farm-allergens]
+    classes: [birds, upper-limb-movements, allergenic-products]
     links:
       RG-19: dans les abattoirs
       RG-42: plumage de volailles
@@ -308,19 +309,19 @@ entries:
     classes: [noise-bottling, upper-limb-movements, loads-manufacturing]
   - label: torréfacteur
     synonyms: [torréfaction]
-    classes: [farm-allergens]
+    classes: [allergenic-products]
     links:
       RG-66: manipulation du café vert
       RG-66bis: manipulation du café vert
   - label: manufacture de tabac
     synonyms: [tabaculteur, cigarière]
-    classes: [farm-allergens]
+    classes: [allergenic-products]
     links:
       RG-66: préparation et manipulation du tabac
       RG-66bis: du soja, du tabac
   - label: huilerie
     synonyms: [trituration d'oléagineux]
-    classes: [farm-allergens]
+    classes: [allergenic-products]
     links:
       RG-59: par l'hexane
       RG-66: résidus d'extraction des huiles
@@ -357,7 +358,7 @@ entries:
       RG-78: au contact des saumures
   - label: vendeuse en boulangerie
     synonyms: [vendeur en boulangerie]
-    classes: [upper-limb-movements, farm-allergens]
+    classes: [upper-limb-movements, allergenic-products]
     links:
       RG-65: farines de céréales
       RG-66: utilisations de farines

@@ -328,7 +328,7 @@ entries:
       tables: [RG-45, RG-76, RG-100, RA-33]
   - label: endoscopie
     synonyms: [désinfection des endoscopes]
-    classes: [care-staff, latex-gloves, farm-allergens]
+    classes: [care-staff, latex-gloves, allergenic-products]
     links:
       RG-65: glutaraldéhyde
       RG-66: glutaraldéhyde

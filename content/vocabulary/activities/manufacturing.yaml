@@ -237,7 +237,7 @@ entries:
       tables: [RG-41, RG-57, RG-63, RG-65, RG-66, RG-84, RA-39, RA-44, RA-45, RA-48]
   - label: industrie cosmétique
     synonyms: [parfumeur, parfumerie, fabrication de cosmétiques]
-    classes: [laboratory-solvents, farm-allergens]
+    classes: [laboratory-solvents, allergenic-products]
     links:
       RG-25: préparation de poudres cosmétiques
       RG-49: éthanolamines ou de produits en contenant
@@ -281,7 +281,13 @@ entries:
   - label: industrie du caoutchouc
     synonyms: [caoutchoutier, fabrication de pneus, rubber worker]
     classes:
-      [noise-plastics, cleaning-solvents, upper-limb-movements, loads-manufacturing, farm-allergens]
+      [
+        noise-plastics,
+        cleaning-solvents,
+        upper-limb-movements,
+        loads-manufacturing,
+        allergenic-products,
+      ]
     links:
       RG-4: dissolutions de caoutchouc
       RG-4bis: dissolutions de caoutchouc
@@ -302,7 +308,13 @@ entries:
   - label: vulcanisation
     synonyms: [vulcaniseur, rechapage]
     classes:
-      [noise-plastics, cleaning-solvents, upper-limb-movements, loads-manufacturing, farm-allergens]
+      [
+        noise-plastics,
+        cleaning-solvents,
+        upper-limb-movements,
+        loads-manufacturing,
+        allergenic-products,
+      ]
     links:
       RG-4: dissolutions de caoutchouc
       RG-4bis: dissolutions de caoutchouc
@@ -499,13 +511,13 @@ entries:
     classes: [upper-limb-movements, loads-manufacturing]
   - label: reprographe
     synonyms: [reprographie, tireur de plans]
-    classes: [farm-allergens]
+    classes: [allergenic-products]
     links:
       RG-65: sels de diazonium
       RG-66: travaux de reprographie
   - label: laboratoire photographique
     synonyms: [tireur photo, développement photo, photographe de laboratoire]
-    classes: [farm-allergens]
+    classes: [allergenic-products]
     links:
       RG-65: hydroquinone
       RG-66: hydroquinone

@@ -146,7 +146,7 @@ entries:
       tables: [RG-19, RG-96, RG-102, RA-5, RA-56, RA-61]
   - label: désinsectiseur
     synonyms: [désinsectisation, démoustication]
-    classes: [pesticide-use, insecticide-use, farm-allergens]
+    classes: [pesticide-use, insecticide-use, allergenic-products]
     links:
       RG-26: agent de désinsectisation
       RG-65: insecticides organochlorés

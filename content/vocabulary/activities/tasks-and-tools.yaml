@@ -438,7 +438,7 @@ entries:
       tables: [RG-26]
   - label: fenaison
     synonyms: [manipulation de foin, paillage, fourrage]
-    classes: [mouldy-hay, farm-allergens]
+    classes: [mouldy-hay, allergenic-products]
     links:
       RG-66: poussières végétales
   - label: travail en forêt

@@ -327,7 +327,7 @@ entries:
         polyurethane-adhesives,
         hammering,
         repeated-gripping,
-        farm-allergens,
+        allergenic-products,
       ]
     links:
       RG-65: résines dérivées du para-tert-butylphénol
