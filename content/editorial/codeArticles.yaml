@@ -1,0 +1,60 @@
+# Code articles, cited elsewhere as "<code> <article>". `date` is the start of the cited version.
+CSS:
+  title: Code de la sécurité sociale
+  articles:
+    L. 215-1: { id: LEGIARTI000036390886, date: 2019-01-01 }
+    L. 221-1: { id: LEGIARTI000042535361, date: 2023-12-22 }
+    L. 431-2: { id: LEGIARTI000041399093, date: 2022-01-01 }
+    L. 461-1: { id: LEGIARTI000053285169, date: 2027-01-01 }
+    L. 461-1 (version de 2026): { id: LEGIARTI000053285183, date: 2026-11-01 }
+    L. 461-1 (version de 2015): { id: LEGIARTI000031086903, date: 2015-08-19 }
+    L. 461-2: { id: LEGIARTI000036393211, date: 2018-07-01 }
+    L. 461-5: { id: LEGIARTI000036393199, date: 2018-07-01 }
+    L. 491-2: { id: LEGIARTI000039790537, date: 2020-01-01 }
+    L. 752-4: { id: LEGIARTI000044629703, date: 2021-12-25 }
+    R. 142-1: { id: LEGIARTI000037595656, date: 2019-03-31 }
+    R. 142-1-A: { id: LEGIARTI000041404114, date: 2020-01-01 }
+    R. 142-6: { id: LEGIARTI000053220336, date: 2025-12-28 }
+    R. 142-8: { id: LEGIARTI000051829785, date: 2025-10-01 }
+    R. 142-8-5: { id: LEGIARTI000041404140, date: 2020-01-01 }
+    R. 142-17-2: { id: LEGIARTI000037544248, date: 2019-01-01 }
+    R. 441-14: { id: LEGIARTI000038423363, date: 2019-12-01 }
+    R. 441-18: { id: LEGIARTI000038420769, date: 2019-12-01 }
+    R. 461-5: { id: LEGIARTI000006750481, date: 1985-12-21 }
+    R. 461-6: { id: LEGIARTI000006750483, date: 1985-12-21 }
+    R. 461-8: { id: LEGIARTI000054060100, date: 2026-11-01 }
+    R. 461-9: { id: LEGIARTI000054911164, date: 2026-09-30 }
+    R. 461-10: { id: LEGIARTI000038423419, date: 2019-12-01 }
+    R. 844-2: { id: LEGIARTI000038893083, date: 2019-11-01 }
+    D. 242-6-9: { id: LEGIARTI000048369605, date: 2023-11-08 }
+    D. 461-1-1: { id: LEGIARTI000032670075, date: 2016-06-10 }
+    D. 461-27: { id: LEGIARTI000053220517, date: 2025-12-31 }
+    D. 461-29: { id: LEGIARTI000038423442, date: 2019-12-01 }
+    D. 461-30: { id: LEGIARTI000053220497, date: 2025-12-31 }
+    D. 491-1: { id: LEGIARTI000042586997, date: 2020-11-30 }
+    D. 491-5: { id: LEGIARTI000054911677, date: 2026-09-30 }
+
+CRPM:
+  title: Code rural et de la pêche maritime
+  articles:
+    L. 723-3: { id: LEGIARTI000044797168, date: 2022-07-01 }
+    L. 723-13-3: { id: LEGIARTI000039790640, date: 2020-01-01 }
+    L. 751-7: { id: LEGIARTI000006585744, date: 2005-07-19 }
+    L. 752-8: { id: LEGIARTI000006585863, date: 2006-12-22 }
+    R. 751-30: { id: LEGIARTI000053215952, date: 2025-12-25 }
+    R. 751-115: { id: LEGIARTI000053215947, date: 2025-12-25 }
+    R. 752-69: { id: LEGIARTI000053192759, date: 2025-12-25 }
+    D. 751-19: { id: LEGIARTI000006597857, date: 2005-04-22 }
+    D. 751-20: { id: LEGIARTI000052210289, date: 2025-09-07 }
+    D. 751-121-1: { id: LEGIARTI000053216041, date: 2025-12-25 }
+    D. 752-65: { id: LEGIARTI000053216125, date: 2025-12-25 }
+    D. 752-74: { id: LEGIARTI000053216141, date: 2025-12-25 }
+
+CT:
+  title: Code du travail
+  articles:
+    L. 4622-2: { id: LEGIARTI000043893828, date: 2022-03-31 }
+    L. 8112-1: { id: LEGIARTI000033025397, date: 2016-08-10 }
+    R. 4641-13: { id: LEGIARTI000044804687, date: 2022-03-31 }
+    R. 8121-14: { id: LEGIARTI000028753731, date: 2014-03-22 }
+    R. 8122-1: { id: LEGIARTI000042661086, date: 2021-04-01 }
