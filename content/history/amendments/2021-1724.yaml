@@ -11,5 +11,5 @@ changes:
       matériel d’application).
     en: >-
       New table: prostate cancer is covered after 10 years of regular exposure to pesticides, with a
-      coverage period of 40 years and an indicative list of work (using the products, contact with
+      coverage delay of 40 years and an indicative list of work (using the products, contact with
       treated crops, surfaces or animals, maintaining application equipment).

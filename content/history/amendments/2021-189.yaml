@@ -12,7 +12,7 @@ changes:
       irréversibles, et la liste indicative des travaux, réécrite, cite les carburants, l’emploi et
       l’entretien de moteurs et le laboratoire.
     en: >-
-      The coverage period rises from 15 to 20 years for myeloproliferative syndrome and for
+      The coverage delay rises from 15 to 20 years for myeloproliferative syndrome and for
       leukaemia, now limited to acute myeloblastic and lymphoblastic leukaemia but with no minimum
       exposure (formerly 1 year); acquired myelodysplastic syndromes replace hypercytosis, marrow
       hypoplasia and aplasia must be irreversible, and the rewritten indicative list of work names

@@ -11,4 +11,4 @@ changes:
     en: >-
       New table: primary kidney cancer is covered after 10 years of exposure to trichloroethylene
       vapour while degreasing and cleaning tools, equipment or metal parts before 1995, with a
-      coverage period of 40 years.
+      coverage delay of 40 years.

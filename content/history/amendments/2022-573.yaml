@@ -11,6 +11,6 @@ changes:
       matériel, fabrication, stockage, conditionnement, dépollution, gestion des déchets).
     en: >-
       New table: prostate cancer is covered after 10 years of regular exposure to pesticides, with a
-      coverage period of 40 years and a closed list of work (using the products, contact with
+      coverage delay of 40 years and a limitative list of work (using the products, contact with
       treated crops, surfaces or animals, equipment maintenance, manufacture, storage, packaging,
       decontamination, waste handling).

@@ -10,5 +10,5 @@ changes:
       charge de 40 ans et une liste limitative de travaux.
     en: >-
       New table: laryngeal cancer, high-grade laryngeal dysplasia and ovarian cancer caused by
-      asbestos are covered after 5 years of exposure, with a coverage period of 40 years and a
-      closed list of work.
+      asbestos are covered after 5 years of exposure, with a coverage delay of 40 years and a
+      limitative list of work.

@@ -8,5 +8,5 @@ changes:
       Le délai de prise en charge de la maladie de Parkinson due aux pesticides passe de 7 à 20 ans
       ; l’exposition minimale reste de 10 ans.
     en: >-
-      The coverage period for Parkinson’s disease caused by pesticides rises from 7 to 20 years; the
+      The coverage delay for Parkinson’s disease caused by pesticides rises from 7 to 20 years; the
       minimum exposure is still 10 years.

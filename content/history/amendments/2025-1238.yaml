@@ -9,6 +9,6 @@ changes:
       et du myélome multiple dus aux pesticides passe de 10 à 30 ans ; l’exposition minimale reste
       de 10 ans.
     en: >-
-      The coverage period for non-Hodgkin lymphoma, including chronic lymphocytic leukaemia, and
+      The coverage delay for non-Hodgkin lymphoma, including chronic lymphocytic leukaemia, and
       multiple myeloma caused by pesticides rises from 10 to 30 years; the minimum exposure is still
       10 years.

@@ -10,7 +10,7 @@ changes:
       et le titre et la partie B ne se limitent plus aux poussières minérales.
     en: >-
       Lupus (systemic lupus erythematosus) caused by crystalline silica is added alongside
-      scleroderma (A3), with a coverage period of 15 years and 10 years of minimum exposure, and the
+      scleroderma (A3), with a coverage delay of 15 years and 10 years of minimum exposure, and the
       title and part B are no longer limited to mineral dust.
 
   - kind: created
@@ -27,8 +27,8 @@ changes:
       terres à diatomées, polissage de prothèses dentaires.
     en: >-
       New table: primary lung cancer caused by crystalline silica, such as quartz, is covered even
-      without silicosis, after 10 years of exposure and with a coverage period of 40 years, for a
-      closed list of work: mines and quarries, drilling, tunnelling, crushing and milling, stone
+      without silicosis, after 10 years of exposure and with a coverage delay of 40 years, for a
+      limitative list of work: mines and quarries, drilling, tunnelling, crushing and milling, stone
       cutting, slate and slate powder, abrasives and scouring powders, sanding, sawing, grinding,
       sandblasting, foundries, making glass, carborundum, ceramics (porcelain, earthenware) and
       refractories, construction, maintenance and demolition, calcining diatomaceous earth,
