@@ -38,10 +38,10 @@ export function buildTable(article, spellings, override = {}) {
     const minExposure = rowText.minExposure ?? findTitleExposure(title);
     return { id: `${tableId}:${index + 1}`, tableId, ...rowText, minExposure, worksListType };
   });
-  const hasFootnotes = cells.some((cell) => cell.name === 'notes' && cell.paragraphs.length > 0);
+  const footnoteAddresses = listUnreadAddresses().filter((address) => address.startsWith('notes.'));
   const notes = [
     ...(override.notes ?? []).map((address) => readParagraphs(address).join('\n')),
-    ...(hasFootnotes ? readParagraphs('notes') : []),
+    ...footnoteAddresses.flatMap(readParagraphs),
     article.nota?.trim(),
   ].filter(Boolean);
 

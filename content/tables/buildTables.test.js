@@ -105,11 +105,17 @@ describe('works', () => {
     ['RG-4', 4, 13],
     ['RG-6', 13, 9],
     ['RG-10bis', 2, 2],
+    ['RG-24', 3, 2],
+    ['RG-30', 7, 14],
     ['RG-52', 4, 1],
+    ['RG-56', 2, 2],
     ['RG-66', 3, 34],
     ['RG-66bis', 2, 18],
     ['RG-70bis', 3, 5],
+    ['RG-75', 4, 5],
     ['RG-87', 3, 5],
+    ['RG-88', 4, 8],
+    ['RG-92', 8, 3],
     ['RA-11', 5, 1],
     ['RA-34', 3, 5],
     ['RA-47', 7, 7],
@@ -131,6 +137,7 @@ describe('works', () => {
     ['RA-29', 'angioneurotiques', 'vibrations', 'outils percutants'],
     ['RA-33', 'virus E', 'eaux usées', 'produits biologiques'],
     ['RA-45', 'Asthme', 'tous produits', 'foin'],
+    ['RA-45', 'Complications', 'foin', 'tous produits'],
   ])('%s "%s" lists "%s" and not "%s"', (tableId, text, included, excluded) => {
     const works = findRows(tableId, text)[0].works.join('\n');
     expect(works).toContain(included);
@@ -141,6 +148,10 @@ describe('works', () => {
     const [commonWorks, , toeWorks] = listValues('RG-46', 'works');
     expect(toeWorks.slice(0, commonWorks.length)).toEqual(commonWorks);
     expect(toeWorks[commonWorks.length]).toBe('Maladies désignées en C :');
+  });
+
+  test('starts the RG-30 work list with the statement of its scope', () => {
+    expect(getTable('RG-30').rows[0].works[0]).toMatch(/^Cette liste est commune/);
   });
 
   test('does not split an item at its own colon', () => {
@@ -198,13 +209,28 @@ describe('sections and designations', () => {
   });
 
   test.each([
+    ['RG-19', 'Troubles cardiaques :\ntroubles de la conduction ;\nPéricardite.'],
+    ['RG-24', 'septicémie :\ntableau de fièvre ondulante sudoro-algique ;\ntableau pseudo-grippal'],
+    ['RG-24', 'purulente ;\nhépatite ;\nanémie'],
+    ['RG-76', '- méningite purulente,\nconfirmée par isolement'],
+  ])('%s has the line breaks of %j', (tableId, text) => {
+    expect(findRows(tableId, text)).toHaveLength(1);
+  });
+
+  test.each([
     ['RG-19', 'confirmé par une sérologie', [3, 4]],
+    ['RG-24', 'isolement du germe', [1, 2]],
+    ['RG-24', 'intradermo-réaction', [3]],
     ['RG-34', 'cholinestérase sérique', [1, 2, 3, 4]],
     ['RG-46', 'examen direct et culture', [1, 2, 3]],
     ['RG-53', 'examen de laboratoire', [1, 2, 3]],
+    ['RG-57', '(*) Ou un arthroscanner', [2, 3]],
+    ['RG-57', "(*) L'IRM le cas échéant", [19]],
     ['RG-76', 'du groupe A', [5, 6, 7, 8, 9]],
     ['RG-83', 'audiométriques', [1, 2, 3]],
     ['RA-6', 'isolement du germe', [1, 2]],
+    ['RA-15', 'examen direct et culture', [1, 2, 3]],
+    ['RA-33', 'marqueurs du virus B', [6, 7, 8]],
     ['RA-52', 'isolement du germe', [1, 2, 3]],
   ])('%s repeats the condition "%s" on rows %j', (tableId, text, rowNumbers) => {
     expect(findRows(tableId, text).map((row) => row.id)).toEqual(
@@ -225,9 +251,10 @@ describe('titles and notes', () => {
   test.each([
     ['RG-1', [/^Conseil d'Etat, décision n° 322824/]],
     ['RG-2', []],
-    ['RG-30', [/^Délais de prise en charge/, /^Cette liste est commune/, /^Conseil d'Etat/]],
+    ['RG-24', []],
+    ['RG-30', [/^Délais de prise en charge/, /^Conseil d'Etat/]],
     ['RG-51', [/^\(\*\) Certains constituants.*(?:\n- .*){4}$/]],
-    ['RG-57', [/^\(\*\) Ou un arthroscanner/, /^\(\*\*\) Les mouvements/]],
+    ['RG-57', [/^\(\*\*\) Les mouvements/]],
     ['RG-61bis', [/^\(1\) Décision du Conseil d'Etat/]],
     ['RG-79', [/^\(\*\) L'arthroscanner/]],
     ['RA-58', [/^\(1\) Le terme/, /^Conformément/]],

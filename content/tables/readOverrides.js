@@ -24,7 +24,7 @@
  * `designation: A5`, and `5-7` three such nodes. Its other keys apply to every row under it.
  *
  *   heading    one level of `section`; an enumerator that opens a designation adds the last level
- *   condition  paragraphs appended to the designation
+ *   condition  paragraphs appended to the designation; a footnote used here is omitted from `notes`
  *   delay      the delay (default: the cell of column B beside the designation)
  *   works      the work list (default: the cell of column C beside the designation)
  *

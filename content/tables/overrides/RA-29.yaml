@@ -1,5 +1,4 @@
-# C2 holds two lists: vibration for A and shocks for B, as in RG-69. The diseases of B repeat
-# those of A, so only the works distinguish the two sections.
+# C2 holds two lists: vibration for A and shocks for B, as in the annex to decree 55-806.
 tableId: RA-29
 hash: d6d9332c9bd7a78e29a0ed4b2aaa3e766042ef6c4760838165d4a662609cd8ba
 rows:

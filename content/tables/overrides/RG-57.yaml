@@ -1,9 +1,10 @@
 # Each disease has its own works. Grid row 12 stacks the two forms of hygroma.
-# A30 keeps its footnote, because section A uses the same "(*)" marker for a different note.
+# Sections A and E use the marker "(*)" for different footnotes, so each row contains its own.
 tableId: RG-57
 hash: 7242f65a7cb4cbe78f0224e3e0d274939de96c601279aa10eff3e98f0ba2c269
 rows:
-  - { heading: A2 A3, rows: [4-6] }
+  - heading: A2 A3
+    rows: [4, { rows: [5-6], condition: notes.1 }]
   - heading: A8 A9
     rows:
       - 10-11
