@@ -14,6 +14,7 @@ function buildRepealedTable({ repealDecree, ...table }) {
     references: repealDecree ? [repealDecree] : [],
     sourceUrl: repealDecree?.url ?? null,
     notes: [],
+    caveat: null,
     hasClosedAgentList: false,
     equivalentTableIds: [],
   };
