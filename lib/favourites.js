@@ -3,6 +3,6 @@ export function getUnseenEvents(catalogue, { tableId, seenEventIds }) {
   return catalogue.getEvents(tableId).filter((event) => !seenEventIds.includes(event.id));
 }
 
-export function countChangedFavourites(catalogue, favourites) {
-  return favourites.filter((favourite) => getUnseenEvents(catalogue, favourite).length > 0).length;
+export function listChangedFavourites(catalogue, favourites) {
+  return favourites.filter((favourite) => getUnseenEvents(catalogue, favourite).length > 0);
 }

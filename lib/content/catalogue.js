@@ -36,6 +36,12 @@ export function createCatalogue(bundle, refreshedEvents = []) {
       return ['repealed', 'replaced'].includes(latestEvent.kind) ? latestEvent.kind : 'older_text';
     },
 
+    /** Returns the address of the newest known official text of `tableId`, or null. */
+    getOfficialUrl: (tableId) =>
+      getPendingEvents(tableId).find((event) => event.url)?.url ??
+      tablesById.get(tableId)?.sourceUrl ??
+      null,
+
     /** Returns the date as of which the installed text of `tableId` is the law. */
     getTextDate(tableId) {
       const { scheme, createdOn, lastAmendedOn } = tablesById.get(tableId);

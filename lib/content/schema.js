@@ -39,6 +39,8 @@ const table = z.object({
   ),
   sourceUrl: httpsUrl.nullable(),
   notes: texts,
+  // Our own warning about a defect of the official source.
+  caveat: z.object(addTranslations({ text })).nullable().default(null),
   hasClosedAgentList: z.boolean().default(false),
   equivalentTableIds: tableIds,
 });

@@ -30,3 +30,11 @@ export function getTableSortKey(tableId) {
 export function compareTableIds(leftId, rightId) {
   return getTableSortKey(leftId) - getTableSortKey(rightId);
 }
+
+/** Prints `tableIds` as a list whose items do not break across lines: "RG 30 bis, RA 47". */
+export function formatTableIds(tableIds) {
+  return tableIds
+    .map(parseTableId)
+    .map(({ schemeCode, number }) => `${schemeCode} ${number}`.replaceAll(' ', '\u00a0'))
+    .join(', ');
+}

@@ -4,17 +4,17 @@ import { groupBy } from '../groupBy.js';
 import { createTermIndex } from './termIndex.js';
 
 /**
- * A group is a list of terms that share a field and a path to their tables. `origin` is
- * 'vocabulary' or the part of the official text; `parentName` is the entry that owns a synonym.
+ * A group is a list of terms that share a field and a path to their tables. `vocabulary` is the kind
+ * of its entry, or null for running text; `parentName` is the entry that owns a synonym or a number.
  */
-function createGroup(field, origin, terms, tableIds, links = [], parentName = '') {
-  return { field, origin, terms, tableIds, links, parentName };
+function createGroup(field, vocabulary, terms, tableIds, links = [], parentName = '') {
+  return { field, vocabulary, terms, tableIds, links, parentName };
 }
 
 function createEntryGroups(field, entries) {
   return entries.flatMap(({ label, name = label, synonyms, tableIds, links }) => [
-    createGroup(field, 'vocabulary', [name], tableIds, links),
-    createGroup('synonym', 'vocabulary', synonyms, tableIds, links, name),
+    createGroup(field, field, [name], tableIds, links),
+    createGroup('synonym', field, synonyms, tableIds, links, name),
   ]);
 }
 
@@ -26,9 +26,8 @@ function createTableGroups({ id, title }, rows = []) {
   const works = rows.flatMap((row) => row.works);
   const listTerms = (texts) => [...new Set(texts)].map(removeEnumerator).filter(Boolean);
   return [
-    createGroup('disease', 'title', [title], [id]),
-    createGroup('disease', 'designation', listTerms(designations), [id]),
-    createGroup('activity', 'works', listTerms(works), [id]),
+    createGroup('disease', null, listTerms([title, ...designations]), [id]),
+    createGroup('activity', null, listTerms(works), [id]),
   ];
 }
 
@@ -60,7 +59,7 @@ function indexTableNumbers(tableIds) {
 function indexCasNumbers(substances) {
   const groupsByCasNumber = new Map();
   substances.forEach(({ casNumbers, tableIds, links, name }) => {
-    const group = createGroup('cas', 'vocabulary', casNumbers, tableIds, links, name);
+    const group = createGroup('cas', 'substance', casNumbers, tableIds, links, name);
     casNumbers.forEach((casNumber) => groupsByCasNumber.set(casNumber, group));
   });
   return groupsByCasNumber;
@@ -81,7 +80,7 @@ export function createSearchIndex(bundle) {
         ...createEntryGroups('activity', bundle.activities),
         ...createEntryGroups('substance', bundle.substances),
         ...bundle.exposureFamilies.map((family) =>
-          createGroup('family', 'vocabulary', listLanguages(family, 'label'), family.tableIds),
+          createGroup('family', 'family', listLanguages(family, 'label'), family.tableIds),
         ),
         ...allTables.flatMap((table) => createTableGroups(table, rowsByTableId.get(table.id))),
       ]),
@@ -90,7 +89,7 @@ export function createSearchIndex(bundle) {
       tableNumbers: indexTableNumbers(pendingEvents.map((event) => event.tableId)),
       termIndex: indexGroups(
         pendingEvents.map((event) =>
-          createGroup('amendment', 'summary', listLanguages(event, 'summary'), [event.tableId]),
+          createGroup('amendment', null, listLanguages(event, 'summary'), [event.tableId]),
         ),
       ),
     },

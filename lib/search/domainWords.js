@@ -8,6 +8,7 @@ const DOMAIN_STOP_WORDS = [
   'lie lies liees liee due dues dus reconnaissance reconnus reconnues declaration',
   'travail travaille travailler boulot metiers profession salaries salariees anciens anciennes',
   'gauches droits droites bilateral bilaterales bilateraux severes graves operes operees',
+  'apprentis apprenties interimaires polyvalents polyvalentes retraites retraitees',
   'je j ai suis mon ma mes est ce que qui qu quels quelles il elle comme depuis apres souffre',
   'occupational diseases exposure left right pain table the of in to from and for',
 ].flatMap((line) => line.split(' '));

@@ -32,11 +32,13 @@ export function findMatchedRowIds(rows, matches) {
     const phrase = match.words.join(' ');
     if (locatedPhrases.has(phrase)) continue;
     const matchedTexts = findMatchedTexts(match, texts, termIndex, foldedTexts);
+    const hasMatchedText = (rowTexts) => rowTexts.some((text) => matchedTexts.has(text));
+    // A work list can mention a disease that another row designates.
+    const skipsWorks = match.field === 'disease' && rows.map(getDiseaseTexts).some(hasMatchedText);
     rows.forEach((row, index) => {
-      const rowTexts = [...getDiseaseTexts(row), ...(match.field === 'disease' ? [] : row.works)];
       const isMatched = match.sectionLetter
-        ? /^[A-Z]\b/.exec(row.section ?? '')?.[0] === match.sectionLetter
-        : rowTexts.some((text) => matchedTexts.has(text));
+        ? /^[A-Z](?=[^a-zà-ÿ'’]|$)/.exec(row.section ?? '')?.[0] === match.sectionLetter
+        : hasMatchedText(getDiseaseTexts(row)) || (!skipsWorks && hasMatchedText(row.works));
       if (!isMatched) return;
       rowScores[index] += match.points;
       locatedPhrases.add(phrase);

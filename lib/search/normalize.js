@@ -17,7 +17,7 @@ const TOKEN_KINDS = new Map(
     stopWord:
       "le la les l l' l’ un une des du de d' d’ au aux en par pour sur dans avec chez vers et ou",
     letter: 'a d',
-    negation: 'non',
+    negation: 'non sans',
     exclusion: 'exclusion exception exclus exclues elimination',
     clauseEnd: '. ; ) \n',
     termEnd: TERM_SEPARATOR,

@@ -2,11 +2,13 @@ import { distance } from 'fastest-levenshtein';
 
 const MIN_WORD_LENGTH = 4;
 const MIN_COMPLETION_LENGTH = 5;
+const MAX_EXTRA_COST = 1.5;
 
 /** French spellings that sound alike, as [pattern, replacement], applied in order. */
 const PHONETIC_RULES = [
   [/[sx]\b/g, ''],
   ['ph', 'f'],
+  ['thm', 'm'],
   ['h', ''],
   ['y', 'i'],
   [/c(?=[ei])|z/g, 's'],
@@ -71,5 +73,8 @@ export function findSimilarWords(termIndex, word) {
       candidates.push({ word: words[index], cost: errorCount * 1.5 + spellingErrorCount });
     }
   }
-  return candidates.sort((left, right) => left.cost - right.cost).map((entry) => entry.word);
+  candidates.sort((left, right) => left.cost - right.cost);
+  return candidates
+    .filter(({ cost }) => cost <= candidates[0].cost + MAX_EXTRA_COST)
+    .map((candidate) => candidate.word);
 }

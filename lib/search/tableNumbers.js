@@ -39,8 +39,6 @@ export function parseTableReferences(query) {
 
 function getMatchType({ suffix, letter }, tableSuffix) {
   if (tableSuffix === (suffix ?? '')) return 'exact';
-  // "57 te" may go on as "57 ter" or as "57 tendinite".
-  if (tableSuffix === '') return suffix.length === 2 ? 'prefix' : null;
   return tableSuffix.startsWith(suffix ?? letter ?? '') ? 'prefix' : null;
 }
 
@@ -48,8 +46,13 @@ function getMatchType({ suffix, letter }, tableSuffix) {
 export function matchTableReferences(tableNumbers, references) {
   const matchesByTableId = new Map();
   for (const reference of references) {
-    for (const { id, scheme, number, suffix } of tableNumbers.get(reference.baseNumber) ?? []) {
-      const matchType = getMatchType(reference, suffix);
+    const candidates = tableNumbers.get(reference.baseNumber) ?? [];
+    // With no table 57 ter, "57 te" is the start of "57 tendinite".
+    const isWordStart =
+      reference.suffix?.length === 2 &&
+      !candidates.some(({ suffix }) => getMatchType(reference, suffix));
+    for (const { id, scheme, number, suffix } of candidates) {
+      const matchType = getMatchType(isWordStart ? {} : reference, suffix);
       if (!matchType || (reference.scheme && reference.scheme !== scheme)) continue;
       if (matchesByTableId.get(id)?.some((match) => match.matchType === matchType)) continue;
       addMatches(matchesByTableId, id, [
