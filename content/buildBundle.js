@@ -20,6 +20,7 @@ function findEquivalentTableIds(equivalents, tableId) {
 export function buildBundle() {
   const release = readDataFile('release.yaml');
   const equivalents = readDataFile('equivalents.yaml', z.record(z.string(), z.array(z.string())));
+  const caveats = readDataFile('caveats.yaml');
   const { articles, consolidatedOn } = readArticles();
   const parsedTables = buildTables(articles);
   const history = buildHistory(articles, release.trackingStartDate);
@@ -35,6 +36,7 @@ export function buildBundle() {
       status: 'in_force',
       replacedById: null,
       repealedOn: null,
+      caveat: caveats[table.id],
       equivalentTableIds: findEquivalentTableIds(equivalents, table.id),
     })),
     repealedTables: history.repealedTables,
