@@ -1,0 +1,24 @@
+import { StyleSheet, Text } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { TYPOGRAPHY } from '../constants/typography.js';
+
+const variantStyles = StyleSheet.create(TYPOGRAPHY);
+const styles = StyleSheet.create({ text: { flexShrink: 1, minWidth: 0 } });
+const FRENCH_PROPS = { lang: 'fr', accessibilityLanguage: 'fr-FR' };
+
+/** Themed text. `color` names a theme colour; `isFrench` marks text that is never translated. */
+export function AppText({ variant = 'body', color = 'text', isFrench, style, ...props }) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      style={[styles.text, variantStyles[variant], { color: colors[color] }, style]}
+      {...(isFrench && FRENCH_PROPS)}
+      {...props}
+    />
+  );
+}
+
+export function Heading({ level = 2, ...props }) {
+  return <AppText variant="heading" role="heading" aria-level={level} {...props} />;
+}

@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+const ANNOUNCEMENT_DELAY_MS = 500;
+
+/** Has the screen reader speak `message`, if it is not empty, once it stops changing. */
+export function useAnnouncement(message) {
+  useEffect(() => {
+    if (!message) return undefined;
+    const timeoutId = setTimeout(
+      () => AccessibilityInfo.announceForAccessibility(message),
+      ANNOUNCEMENT_DELAY_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [message]);
+}
