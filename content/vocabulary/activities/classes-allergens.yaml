@@ -125,7 +125,7 @@ classes:
     label: administration de chlorpromazine
     links:
       RG-38: application des traitements à la chlorpromazine
-      RA-26: dans les services médicaux ou socio-médicaux
+      RA-26: services médicaux ou socio-médicaux dépendant d'organismes ou d'institutions relevant du régime agricole
   - id: furs
     label: manipulation de fourrures
     links:

@@ -5,7 +5,15 @@ classes:
     label: emploi du ciment
     links:
       RG-8: emploi des ciments dans les chantiers
-      RA-14: emploi de ciments à l'occasion de travaux
+      RA-14:
+        [
+          travaux effectués dans une exploitation ou une entreprise agricole,
+          travaux effectués par des artisans ruraux,
+        ]
+  - id: cement-public-works
+    label: emploi du ciment dans les travaux publics
+    links:
+      RG-8: ciments dans les chantiers du bâtiment et des travaux publics
   - id: formwork-oil
     label: huiles de décoffrage
     links:

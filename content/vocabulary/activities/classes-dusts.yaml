@@ -4,21 +4,21 @@ classes:
   - id: asbestos-maintenance
     label: intervention sur des matériaux amiantés
     links:
-      RG-30: travaux d'équipement, d'entretien ou de maintenance
-      RG-30bis: travaux d'entretien ou de maintenance effectués sur des équipements
-      RG-30ter: travaux d'entretien ou de maintenance effectués sur des équipements
-      RA-47: travaux d'équipement, d'entretien ou de maintenance
-      RA-47bis: travaux d'entretien ou de maintenance effectués sur des équipements
-      RA-47ter: travaux d'entretien ou de maintenance effectués sur des équipements
+      RG-30: revêtus ou contenant des matériaux à base d'amiante
+      RG-30bis: maintenance effectués sur des équipements contenant des matériaux à base d'amiante
+      RG-30ter: maintenance effectués sur des équipements contenant des matériaux à base d'amiante
+      RA-47: revêtus ou contenant des matériaux à base d'amiante
+      RA-47bis: maintenance effectués sur des équipements contenant des matériaux à base d'amiante
+      RA-47ter: maintenance effectués sur des équipements contenant des matériaux à base d'amiante
   - id: asbestos-cutting
     label: découpe et ponçage de matériaux amiantés
     links:
       RG-30: revêtus ou contenant des matériaux à base d'amiante
-      RG-30bis: travaux d'usinage, de découpe et de ponçage
-      RG-30ter: travaux d'usinage, de découpe et de ponçage
+      RG-30bis: découpe et de ponçage de matériaux contenant de l'amiante
+      RG-30ter: découpe et de ponçage de matériaux contenant de l'amiante
       RA-47: revêtus ou contenant des matériaux à base d'amiante
-      RA-47bis: travaux d'usinage, de découpe et de ponçage
-      RA-47ter: travaux d'usinage, de découpe et de ponçage
+      RA-47bis: découpe et de ponçage de matériaux contenant de l'amiante
+      RA-47ter: découpe et de ponçage de matériaux contenant de l'amiante
   - id: asbestos-insulation
     label: pose et dépose d'isolants amiantés
     links:
@@ -40,7 +40,7 @@ classes:
   - id: asbestos-shipyards
     label: amiante à bord des navires
     links:
-      RG-30: travaux d'équipement, d'entretien ou de maintenance
+      RG-30: revêtus ou contenant des matériaux à base d'amiante
       RG-30bis: travaux de construction et de réparation navale
       RG-30ter: travaux de construction et de réparation navale
   - id: asbestos-heat-protection
@@ -129,6 +129,7 @@ classes:
     label: mines de charbon
     links:
       RG-25: travaux au fond dans les mines de houille
+      RG-43bis: résines urée formol pour la consolidation de terrain
       RG-91: travaux au fond dans les mines de charbon
       RG-93: puits de retour d'air des mines de charbon
   - id: iron-mining

@@ -75,6 +75,10 @@ classes:
     links:
       RG-98: dans le bâtiment, le gros œuvre, les travaux publics
       RA-57bis: dans les entreprises artisanales rurales
+  - id: loads-industrial-sites
+    label: charges lourdes sur les chantiers urbains ou industriels
+    links:
+      RG-98: dans le bâtiment, le gros œuvre, les travaux publics
   - id: loads-public-works
     label: charges lourdes dans les travaux publics
     links:

@@ -68,7 +68,6 @@ entries:
     synonyms: [TP, génie civil, VRD, civil engineering]
     classes:
       [
-        cement-on-site,
         formwork-oil,
         silica-construction,
         asbestos-cutting,
@@ -80,6 +79,7 @@ entries:
         construction-sites,
         trenches,
         road-binders,
+        cement-public-works,
       ]
     main:
       label: 'travaux publics, TP, génie civil, VRD : expositions principales'
@@ -88,7 +88,6 @@ entries:
     synonyms: [ouvrier TP, ouvrier VRD]
     classes:
       [
-        cement-on-site,
         formwork-oil,
         silica-construction,
         asbestos-cutting,
@@ -100,6 +99,7 @@ entries:
         construction-sites,
         trenches,
         road-binders,
+        cement-public-works,
       ]
     main:
       label: 'ouvrier des travaux publics, ouvrier TP, ouvrier VRD : expositions principales'
@@ -423,6 +423,8 @@ entries:
         nailers,
         construction-sites,
       ]
+    links:
+      RG-16: revêtement de toitures ou terrasses
     main:
       label: 'couvreur, couvreuse, zingueur, toiture : expositions principales'
       tables:
@@ -518,6 +520,9 @@ entries:
         wastewater,
         construction-sites,
       ]
+    links:
+      RG-19: pose de canalisation d'eau ou d'égout
+      RA-5: pose de canalisation d'eau ou d'égout
     main:
       label: 'plombier, plombière, plomberie, installateur sanitaire : expositions principales'
       tables:
@@ -671,11 +676,11 @@ entries:
         lubricants,
         asbestos-maintenance,
         cleaning-solvents,
-        loads-construction,
+        loads-industrial-sites,
       ]
     main:
       label: 'ascensoriste : expositions principales'
-      tables: [RG-30, RG-30bis, RG-57, RG-98, RA-39, RA-47, RA-47bis, RA-57bis]
+      tables: [RG-30, RG-30bis, RG-57, RG-98, RA-39, RA-47, RA-47bis]
   - label: serrurier
     synonyms:
       [serrurière, métallier, métallière, serrurier-métallier, serrurerie, métallerie, locksmith]
@@ -722,10 +727,10 @@ entries:
       tables: [RG-57, RG-79, RG-98, RA-39, RA-53, RA-57bis]
   - label: échafaudeur
     synonyms: [monteur d'échafaudages, échafaudage, scaffolder]
-    classes: [upper-limb-movements, climbing, loads-construction, hammering, construction-sites]
+    classes: [upper-limb-movements, climbing, hammering, construction-sites, loads-industrial-sites]
     main:
       label: 'échafaudeur : expositions principales'
-      tables: [RG-57, RG-98, RA-39, RA-57bis]
+      tables: [RG-57, RG-98, RA-39]
   - label: cordiste
     synonyms: [travaux sur cordes, rope access technician]
     classes: [upper-limb-movements, hammer-drills, silica-construction]
@@ -747,7 +752,7 @@ entries:
       tables: [RG-30, RG-57, RG-62, RA-39, RA-43, RA-47]
   - label: désamianteur
     synonyms: [désamianteuse, opérateur de désamiantage]
-    classes: [asbestos-removal, upper-limb-movements, loads-construction]
+    classes: [asbestos-removal, upper-limb-movements, loads-industrial-sites]
     main:
       label: 'désamianteur, désamianteuse : expositions principales'
       tables: [RG-30, RG-30bis, RG-30ter, RA-47, RA-47bis, RA-47ter]
@@ -828,6 +833,7 @@ entries:
         construction-sites,
       ]
     links:
+      RG-7: travaux effectués dans les égouts
       RG-19:
         [
           pose de canalisation d'eau ou d'égout,
@@ -936,7 +942,7 @@ entries:
         hammer-drills,
         asbestos-cutting,
         upper-limb-movements,
-        loads-construction,
+        loads-industrial-sites,
       ]
     main:
       label: 'scieur-carotteur, carottage : expositions principales'
@@ -949,10 +955,10 @@ entries:
         trenches,
         jackhammers,
         earthmoving-machines,
-        cement-on-site,
         noise-explosives,
         loads-public-works,
         construction-sites,
+        cement-public-works,
       ]
     links:
       RG-28: travaux souterrains effectués à des températures égales ou supérieures à 20 °C
@@ -1032,7 +1038,7 @@ entries:
       label: 'tailleur de pierre, tailleuse de pierre : expositions principales'
       tables: [RG-25, RG-42, RG-57, RG-69, RA-22, RA-29, RA-39, RA-46]
   - label: marbrier
-    synonyms: [marbrière, granitier, marbrerie, marbrier funéraire, façonnier de plans de travail]
+    synonyms: [marbrière, granitier, marbrerie, marbrier funéraire]
     classes:
       [
         silica-stonework,
@@ -1046,6 +1052,8 @@ entries:
     main:
       label: 'marbrier, marbrière, granitier : expositions principales'
       tables: [RG-25, RG-42, RG-57, RG-69, RG-98, RA-22, RA-29, RA-39, RA-46, RA-57bis]
+  - label: façonnier de plans de travail
+    classes: [silica-stonework, noise-minerals, grinding, upper-limb-movements, loads-manufacturing]
   - label: géomètre
     synonyms: [géomètre-topographe, topographe, arpenteur, expert foncier, land surveyor]
     links:

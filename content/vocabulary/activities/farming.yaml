@@ -23,6 +23,7 @@ entries:
         rodents,
         farm-work,
         petrol-tools,
+        lubricants,
       ]
     main:
       label: 'agriculteur, agricultrice, agriculture, paysan, paysanne : expositions principales'
@@ -50,6 +51,7 @@ entries:
         rodents,
         farm-work,
         petrol-tools,
+        lubricants,
       ]
     main:
       label: 'exploitant agricole, exploitante agricole, fermier, fermière : expositions principales'
@@ -77,6 +79,7 @@ entries:
         rodents,
         farm-work,
         petrol-tools,
+        lubricants,
       ]
     main:
       label: 'ferme, exploitation agricole, polyculture-élevage : expositions principales'
@@ -102,6 +105,8 @@ entries:
         mammals,
         rodents,
         farm-work,
+        lubricants,
+        cattle,
       ]
     main:
       label: 'ouvrier agricole, ouvrière agricole, saisonnier agricole : expositions principales'
@@ -127,6 +132,8 @@ entries:
         mammals,
         rodents,
         farm-work,
+        lubricants,
+        cattle,
       ]
     main:
       label: 'salarié agricole, salariée agricole, aide agricole : expositions principales'
@@ -276,8 +283,11 @@ entries:
         sweet-fruit,
         allergenic-products,
         farm-work,
+        noise-farm-machinery,
       ]
     links:
+      RG-20: emploi de pesticides arsenicaux
+      RA-10: manipulation ou emploi d'arsenic
       RA-29: utilisation de sécateurs pneumatiques
     main:
       label: 'arboriculteur, arboricultrice, arboriculture, verger, ouvrier arboricole, oléiculteur : expositions principales'
@@ -301,7 +311,11 @@ entries:
         plant-allergens,
         tractor-driving,
         farm-work,
+        noise-farm-machinery,
       ]
+    links:
+      RG-26: emploi du bromure de méthyle
+      RA-23: emploi pour le traitement des sols
     main:
       label: 'maraîcher, maraîchère, maraîchage, légumier, serriste, endivier : expositions principales'
       tables: [RG-57, RG-65, RG-79, RG-98, RG-102, RA-39, RA-53, RA-57bis, RA-58, RA-59, RA-61]
@@ -326,6 +340,9 @@ entries:
         plant-allergens,
         farm-work,
       ]
+    links:
+      RG-26: emploi du bromure de méthyle
+      RA-23: emploi pour le traitement des sols
     main:
       label: 'horticulteur, horticultrice, horticulture, pépiniériste : expositions principales'
       tables: [RG-57, RG-65, RG-66, RG-98, RG-102, RA-39, RA-44, RA-57bis, RA-58, RA-59, RA-61]
@@ -444,7 +461,7 @@ entries:
       tables: [RG-43, RG-57, RG-66bis, RA-2, RA-28, RA-28bis, RA-39, RA-40, RA-45]
   - label: riziculteur
     synonyms: [riziculture, rizière]
-    classes: [pesticide-use, tractor-driving, farm-work]
+    classes: [pesticide-use, tractor-driving, farm-work, noise-farm-machinery]
     links:
       RG-19: travaux de drainage, de curage des fossés
       RA-2: dans les rizières
@@ -517,6 +534,7 @@ entries:
         tractor-driving,
         upper-limb-movements,
         rodents,
+        noise-farm-machinery,
       ]
     main:
       label: 'éleveur, éleveuse : expositions principales'
@@ -538,6 +556,7 @@ entries:
         tractor-driving,
         upper-limb-movements,
         rodents,
+        noise-farm-machinery,
       ]
     main:
       label: "élevage, ouvrier d'élevage, agent d'élevage : expositions principales"
@@ -557,6 +576,7 @@ entries:
         tractor-driving,
         upper-limb-movements,
         rodents,
+        noise-farm-machinery,
       ]
     links:
       RA-26: soins donnés au bétail
@@ -579,6 +599,7 @@ entries:
         tractor-driving,
         upper-limb-movements,
         rodents,
+        noise-farm-machinery,
       ]
     links:
       RA-26: soins donnés au bétail
@@ -637,13 +658,14 @@ entries:
         mouldy-hay,
         loads-farming,
         upper-limb-movements,
+        treated-crops,
       ]
     main:
       label: 'chevrier, chevrière, éleveur de chèvres, élevage caprin : expositions principales'
       tables: [RG-24, RG-53, RG-57, RG-66, RG-98, RA-6, RA-39, RA-45, RA-49, RA-57bis]
   - label: tondeur de moutons
     synonyms: [tonte des moutons, sheep shearer]
-    classes: [ruminants, animal-allergens, mammals, upper-limb-movements, kneeling]
+    classes: [ruminants, animal-allergens, mammals, upper-limb-movements, kneeling, treated-crops]
     links:
       RG-88: élevages d'ovins
       RA-51: élevages d'ovins
@@ -662,6 +684,7 @@ entries:
         disinfectants,
         loads-farming,
         upper-limb-movements,
+        treated-crops,
       ]
     main:
       label: 'porcher, porchère, porcherie : expositions principales'
@@ -678,6 +701,7 @@ entries:
         disinfectants,
         loads-farming,
         upper-limb-movements,
+        treated-crops,
       ]
     main:
       label: 'éleveur de porcs, élevage porcin : expositions principales'
@@ -693,6 +717,7 @@ entries:
         disinfectants,
         loads-farming,
         upper-limb-movements,
+        treated-crops,
       ]
     links:
       RG-88: de porcins, de volailles
@@ -711,6 +736,7 @@ entries:
         disinfectants,
         loads-farming,
         upper-limb-movements,
+        treated-crops,
       ]
     links:
       RG-88: de porcins, de volailles
@@ -792,12 +818,18 @@ entries:
       label: 'palefrenier, palefrenière, centre équestre : expositions principales'
       tables: [RG-57, RG-66, RG-66bis, RG-98, RA-39, RA-45, RA-57bis]
   - label: jockey
-    synonyms: [driver de trot, lad-driver, entraîneur de chevaux, cavalier d'entraînement]
+    synonyms: [cavalier d'entraînement]
+    classes: [animal-care, animal-allergens, mouldy-hay, upper-limb-movements]
+    main:
+      label: 'jockey : expositions principales'
+      tables: [RG-57, RG-66, RA-39, RA-45]
+  - label: driver de trot
+    synonyms: [lad-driver, entraîneur de chevaux]
     classes: [animal-care, animal-allergens, mouldy-hay, upper-limb-movements]
     links:
       RA-57: conduite des sulkys de courses et d'entraînement de trot
     main:
-      label: 'jockey, driver de trot : expositions principales'
+      label: 'driver de trot : expositions principales'
       tables: [RG-57, RG-66, RA-39, RA-45, RA-57]
   - label: maréchal-ferrant
     synonyms: [maréchalerie, pareur de sabots, farrier]
@@ -964,6 +996,7 @@ entries:
         upper-limb-movements,
         petrol-tools,
         farm-work,
+        pesticide-use,
       ]
     links:
       RG-65: frullania

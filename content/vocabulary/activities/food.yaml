@@ -352,10 +352,8 @@ entries:
       label: "fabrication d'aliments du bétail, nutrition animale : expositions principales"
       tables: [RG-42, RG-63, RG-66, RG-66bis, RA-45, RA-46]
   - label: saunier
-    synonyms: [paludier, saline, marais salant]
+    synonyms: [paludier, marais salant]
     classes: [upper-limb-movements, loads-farming]
-    links:
-      RG-78: au contact des saumures
   - label: vendeuse en boulangerie
     synonyms: [vendeur en boulangerie]
     classes: [upper-limb-movements, allergenic-products]

@@ -236,7 +236,7 @@ entries:
       label: 'industrie pharmaceutique, fabrication de médicaments : expositions principales'
       tables: [RG-41, RG-57, RG-63, RG-65, RG-66, RG-84, RA-39, RA-44, RA-45, RA-48]
   - label: industrie cosmétique
-    synonyms: [parfumeur, parfumerie, fabrication de cosmétiques]
+    synonyms: [fabrication de cosmétiques]
     classes: [laboratory-solvents, allergenic-products]
     links:
       RG-25: préparation de poudres cosmétiques
@@ -247,6 +247,11 @@ entries:
     main:
       label: 'industrie cosmétique : expositions principales'
       tables: [RG-65, RG-84, RA-44, RA-48]
+  - label: parfumeur
+    synonyms: [parfumerie]
+    classes: [laboratory-solvents, allergenic-products]
+    links:
+      RG-65: baume de Pérou
   - label: plasturgiste
     synonyms:
       [plasturgie, injection plastique, extrudeur, extrusion, thermoformage, plastics worker]
@@ -377,7 +382,6 @@ entries:
         monteuse-câbleuse,
         industrie électronique,
         electronics assembler,
-        câbleur d'armoires,
       ]
     classes:
       [
@@ -391,6 +395,8 @@ entries:
     main:
       label: 'électronicien, électronicienne, câbleur : expositions principales'
       tables: [RG-57, RG-65, RG-66, RA-39, RA-44, RA-45]
+  - label: câbleur d'armoires
+    classes: [upper-limb-movements]
   - label: microélectronique
     synonyms: [fabrication de semi-conducteurs, opérateur en salle blanche]
     classes: [hydrofluoric-acid, cleaning-solvents, hand-movements]

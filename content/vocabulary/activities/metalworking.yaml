@@ -56,6 +56,7 @@ entries:
         lead-handling,
         upper-limb-movements,
         loads-manufacturing,
+        asbestos-maintenance,
       ]
     links:
       RG-16: les fonderies
@@ -63,7 +64,7 @@ entries:
       RG-42: [décochage sur grilles vibrantes, 'le meulage, le polissage']
       RG-43: emploi et manipulation de l'aldéhyde formique
       RG-44: fumées, contenant des particules de fer
-      RG-62: travaux exposant à l'inhalation ou à la manipulation
+      RG-62: provoquées par les isocyanates organiques
       RG-74: moules en fonderie
     main:
       label: 'fondeur, fondeuse, ouvrier de fonderie : expositions principales'
@@ -76,7 +77,7 @@ entries:
       RG-16bis: coulée et de décochage en fonderie
       RG-42: moulage sur machines à secousses
       RG-43: emploi et manipulation de l'aldéhyde formique
-      RG-62: travaux exposant à l'inhalation ou à la manipulation
+      RG-62: provoquées par les isocyanates organiques
       RG-69: les fouloirs
       RG-74: moules en fonderie
     main:
@@ -102,7 +103,7 @@ entries:
       tables: [RG-25, RG-42, RG-69, RA-29, RA-46]
   - label: cokier
     synonyms: [cokerie, four à coke]
-    classes: [furnace-gases, asbestos-heat-protection]
+    classes: [furnace-gases, asbestos-heat-protection, asbestos-maintenance]
     links:
       RG-4: production, extraction, rectification du benzène
       RG-4bis: production, extraction, rectification du benzène
@@ -145,7 +146,6 @@ entries:
       RG-16: agglomérés de houille
       RG-16bis: agglomérés de houille
   - label: électrométallurgie
-    synonyms: [fabrication de ferroalliages]
     classes: [incandescent-materials, furnace-gases]
     links:
       RG-16: fabrication de carbure et de siliciure de calcium
@@ -156,6 +156,13 @@ entries:
     main:
       label: 'électrométallurgie : expositions principales'
       tables: [RG-16bis, RG-42]
+  - label: fabrication de ferroalliages
+    classes: [incandescent-materials, furnace-gases]
+    links:
+      RG-16: utilisation de pâtes et revêtements carbonés
+      RG-16bis: électrométallurgie de ferroalliages
+      RG-39: bioxyde de manganèse
+      RG-42: fusion en four industriel par arcs électriques
   - label: pyrométallurgie
     synonyms: [affinage des métaux, métallurgie des non-ferreux]
     classes: [lead-handling, incandescent-materials, furnace-gases]
@@ -185,7 +192,7 @@ entries:
       tables: [RG-70bis, RG-70ter]
   - label: conducteur de four
     synonyms: [conductrice de four, fournier, four industriel, furnace operator]
-    classes: [incandescent-materials, furnace-gases, asbestos-heat-protection]
+    classes: [incandescent-materials, furnace-gases, asbestos-heat-protection, asbestos-maintenance]
     links:
       RG-30: [conduite de four, port habituel de vêtements contenant de l'amiante]
     main:
@@ -288,7 +295,7 @@ entries:
         asbestos-insulation,
         upper-limb-movements,
         kneeling,
-        loads-construction,
+        loads-industrial-sites,
       ]
     main:
       label: 'tuyauteur, tuyauteuse : expositions principales'
@@ -530,6 +537,7 @@ entries:
         noise-engines,
         upper-limb-movements,
         kneeling,
+        chlorinated-degreasing,
       ]
     main:
       label: "mécanicien poids lourds, mécanicien d'engins : expositions principales"

@@ -13,6 +13,7 @@ entries:
         upper-limb-movements,
         kneeling,
         loads-mining,
+        asbestos-maintenance,
       ]
     main:
       label: 'mine, industrie minière : expositions principales'
@@ -29,6 +30,7 @@ entries:
         upper-limb-movements,
         kneeling,
         loads-mining,
+        asbestos-maintenance,
       ]
     main:
       label: 'mineur, mineur de fond, galibot, porion : expositions principales'
@@ -44,6 +46,7 @@ entries:
         upper-limb-movements,
         kneeling,
         loads-mining,
+        asbestos-maintenance,
       ]
     main:
       label: 'mineur de charbon, houillères, haveur : expositions principales'
@@ -59,6 +62,7 @@ entries:
         upper-limb-movements,
         kneeling,
         loads-mining,
+        asbestos-maintenance,
       ]
     main:
       label: 'mine de charbon, Charbonnages de France : expositions principales'
@@ -95,6 +99,10 @@ entries:
     main:
       label: 'mineur de sel, mine de sel : expositions principales'
       tables: [RG-78]
+  - label: saline
+    synonyms: [raffinage du sel gemme]
+    links:
+      RG-78: au contact du sel pulvérulent
   - label: mineur d'or
     synonyms: [mine d'or]
     classes: [underground-mining, silica-extraction, jackhammers, loads-mining]
@@ -193,6 +201,7 @@ entries:
         lead-handling,
         asbestos-heat-protection,
         upper-limb-movements,
+        asbestos-maintenance,
       ]
     links:
       RG-20: en verrerie

@@ -114,6 +114,7 @@ entries:
     synonyms: [hydrocureur, vidange de fosses, curage de canalisations]
     classes: [wastewater, upper-limb-movements]
     links:
+      RG-7: travaux effectués dans les égouts
       RG-19: [entretien et vidange des fosses, travaux effectués dans les égouts]
       RA-5: [entretien et vidange des fosses, travaux effectués dans les égouts]
   - label: station d'épuration
@@ -325,6 +326,7 @@ entries:
       RG-19: de secours et de sauvetage en milieu aquatique naturel
       RG-30: lutte contre les incendies
       RG-43bis: travaux d'extinction d'incendies
+      RG-100: transport et d'accompagnement des malades
     main:
       label: 'pompier, sapeur-pompier : expositions principales'
       tables: [RG-16bis, RG-30, RG-43bis, RG-45, RG-98]
@@ -334,6 +336,7 @@ entries:
     links:
       RG-19: de secours et de sauvetage en milieu aquatique naturel
       RG-30: sauvetage et déblaiement lors des effondrements de constructions
+      RG-100: transport et d'accompagnement des malades
   - label: policier
     synonyms: [policière, police, gendarme, gardien de la paix, police officer]
     classes: [emergency-services, noise-explosives]
@@ -380,8 +383,7 @@ entries:
     links:
       RG-19: encadrement d'activité en milieu aquatique naturel
   - label: scaphandrier
-    synonyms:
-      [plongeur sous-marin, plongeur, plongeuse, moniteur de plongée, travaux sous-marins, diver]
+    synonyms: [plongeur, plongeuse, moniteur de plongée, diver]
     classes: [aquatic-environments]
     links:
       RG-19: activités nautiques, halieutiques, subaquatiques

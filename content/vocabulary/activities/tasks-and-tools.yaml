@@ -145,6 +145,7 @@ entries:
         outils pneumatiques,
         bouchardeuse,
         jackhammer,
+        fouloir,
       ]
     classes: [jackhammers, repeated-gripping]
     main:
@@ -163,13 +164,16 @@ entries:
     synonyms: [disqueuse, meulage, ébarbeuse portative, polisseuse portative, angle grinder]
     classes: [grinding]
   - label: ponceuse
-    synonyms: [scie sauteuse, sander]
+    synonyms: [sander]
     classes: [sanders]
     links:
       RG-42: défonceuses, ponceuses
     main:
       label: 'ponceuse : expositions principales'
       tables: [RG-69, RA-29]
+  - label: scie sauteuse
+    synonyms: [jigsaw]
+    classes: [sanders]
   - label: ponçage
     synonyms: [ponceur, sanding]
     classes: [sanders, upper-limb-movements, silica-cutting, wood-dust, asbestos-cutting]
@@ -201,7 +205,7 @@ entries:
       RA-29: les motohoues, les motoculteurs
       RA-46: outils mus par les propulseurs ou moteurs
   - label: pilonneuse
-    synonyms: [plaque vibrante, dameuse portative, fouloir]
+    synonyms: [plaque vibrante, dameuse portative]
     links:
       RG-42: moteurs thermiques
       RG-69: machines percutantes
@@ -334,8 +338,11 @@ entries:
       label: 'fumées de soudage : expositions principales'
       tables: [RG-44]
   - label: brasage
-    synonyms: [brasure, braseur, soudure à l'étain, fer à souder, soldering]
+    synonyms: [brasure, braseur]
     classes: [cadmium-brazing, lead-solder, rosin-flux]
+  - label: brasage tendre
+    synonyms: [soudure à l'étain, fer à souder, soldering]
+    classes: [lead-solder, rosin-flux]
   - label: oxycoupage
     synonyms: [chalumeau, oxycoupeur, chalumiste, découpage au chalumeau]
     classes: [lead-paint, cadmium-brazing, incandescent-materials]
@@ -522,7 +529,7 @@ entries:
     synonyms: [coulée de métal]
     classes: [incandescent-materials]
   - label: travail à la chaleur
-    synonyms: [chaleur, haute température, fortes chaleurs, ambiance chaude, heat]
+    synonyms: [chaleur, haute température, ambiance chaude, heat]
     classes: [incandescent-materials]
     links:
       RG-58: travaux effectués dans les mines de potasse exposant à une température
@@ -537,6 +544,8 @@ entries:
         caisson hyperbare,
         tubiste,
         diving,
+        plongeur sous-marin,
+        travaux sous-marins,
       ]
     links:
       RG-29: [travaux effectués par les plongeurs, interventions en milieu hyperbare]

@@ -101,7 +101,8 @@ entries:
     links:
       RG-18: chargement, déchargement ou transport de marchandises
       RG-30: travaux exposant à l'inhalation de poussières d'amiante
-      RG-30ter: travaux de manipulation
+      RG-30bis: utilisation d'amiante en vrac
+      RG-30ter: utilisation d'amiante en vrac
       RA-4: chargement, déchargement ou transport de marchandises
     main:
       label: 'docker, manutention portuaire : expositions principales'

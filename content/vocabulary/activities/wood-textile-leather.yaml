@@ -207,10 +207,9 @@ entries:
       RG-36: huiles d'ensimage de fibres textiles
       RG-42: peigneuses, machines à filer
       RG-66bis: filatures du coton
-      RA-54: poussière de coton, lin, chanvre
     main:
       label: 'fileur, fileuse, filature : expositions principales'
-      tables: [RG-42, RG-66, RG-90, RA-45, RA-54]
+      tables: [RG-42, RG-66, RG-90, RA-45]
   - label: tisserand
     synonyms:
       [tisserande, tisseur, tisseuse, tissage, métier à tisser, weaver, tulliste, passementier]
@@ -232,9 +231,6 @@ entries:
     links:
       RG-10: mordants en teinture
       RG-10bis: emploi de chromates et bichromates alcalins
-      RG-11: teinture-dégraissage
-      RG-12: tétrachloroéthylène
-      RA-21: tétrachloroéthylène
     main:
       label: 'teinturier, teinturière : expositions principales'
       tables: [RG-15, RG-15bis, RG-15ter, RG-66, RA-45]
@@ -273,6 +269,8 @@ entries:
         teinturerie,
         détacheur,
         dry cleaner,
+        teinturier,
+        teinturière,
       ]
     classes: [cleaning-solvents, upper-limb-movements]
     links:

@@ -24,9 +24,9 @@ entries:
         eczema,
         contact-urticaria,
         allergic-rhinitis,
-        allergic-asthma,
         allergic-conjunctivitis,
         hypersensitivity-pneumonitis,
+        asthma,
       ]
     main:
       label: allergies cutanées ou respiratoires à de nombreux produits
@@ -47,7 +47,7 @@ entries:
       tables: [RG-65, RA-44]
   - label: allergie respiratoire
     synonyms: [sensibilisation respiratoire, respiratory allergy]
-    classes: [allergic-rhinitis, allergic-asthma, hypersensitivity-pneumonitis]
+    classes: [allergic-rhinitis, hypersensitivity-pneumonitis, asthma]
     main:
       label: allergie respiratoire à de nombreux produits
       tables: [RG-66, RA-45]

@@ -203,8 +203,10 @@ entries:
     classes: [lung-cancers, copd, asthma, acute-chemical-lung-injury]
     links:
       RG-24: bronchite
+      RG-34: dyspnée asthmatiforme
       RG-62: [Syndrome bronchique récidivant, asthme]
       RA-6: bronchite
+      RA-11: dyspnée asthmatiforme
       RA-43: [Syndrome bronchique récidivant, asthme]
   - label: plèvre
     synonyms: [pleural, pleura]

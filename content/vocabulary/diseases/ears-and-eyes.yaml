@@ -135,8 +135,13 @@ entries:
     synonyms: [hyperacusis]
     links: { RG-26: hyperacousie, RA-23: hyperacousie }
   - label: otite
-    synonyms: [otite moyenne, otite chronique, mal à l'oreille, otitis]
+    synonyms: [otite moyenne, mal à l'oreille, otitis]
     links: { RG-29: Otite moyenne, RG-76: otite compliquée, RG-83: Otites moyennes }
+  - label: otite chronique
+    synonyms: [chronic otitis]
+    links:
+      RG-29: Otite moyenne subaiguë ou chronique
+      RG-83: Otites moyennes chroniques
   - label: barotraumatisme
     synonyms: [otite barotraumatique, barotraumatisme de l'oreille, dysbarisme, barotrauma]
     links:

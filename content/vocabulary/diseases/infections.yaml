@@ -40,6 +40,11 @@ classes:
     links:
       RG-100: Affections respiratoires aiguës causées par une infection au SARS-CoV2
       RA-60: Affections respiratoires aiguës causées par une infection au SARS-CoV2
+  - id: covid-sequelae
+    label: seulement après une forme aiguë sous oxygène ou assistance ventilatoire
+    links:
+      RG-100: ayant nécessité une oxygénothérapie ou toute autre forme d'assistance ventilatoire
+      RA-60: ayant nécessité une oxygénothérapie ou toute autre forme d'assistance ventilatoire
   - id: lyme-disease
     label: borréliose de Lyme
     links:
@@ -137,9 +142,11 @@ entries:
       label: infections nosocomiales contractées par le personnel
       tables: [RG-76]
   - label: Covid-19
-    synonyms:
-      [Covid, coronavirus, SARS-CoV-2, SRAS-CoV-2, séquelles du Covid, Covid long, long Covid]
+    synonyms: [Covid, coronavirus, SARS-CoV-2, SRAS-CoV-2]
     classes: [covid]
+  - label: séquelles du Covid
+    synonyms: [Covid long, long Covid]
+    classes: [covid-sequelae]
   - label: hépatite virale
     synonyms: [viral hepatitis]
     classes: [viral-hepatitis]

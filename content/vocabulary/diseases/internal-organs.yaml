@@ -106,7 +106,7 @@ entries:
     classes: [toxic-hepatitis]
   - label: cytolyse hépatique
     synonyms: [transaminases élevées, hepatic cytolysis]
-    classes: [toxic-hepatitis]
+    classes: [toxic-hepatitis, viral-hepatitis]
   - label: hépatite fulminante
     synonyms: [fulminant hepatitis]
     links: { RG-45: hépatite fulminante, RA-33: hépatite fulminante }
@@ -228,10 +228,12 @@ entries:
       RG-3: Hépatonéphrite
       RG-11: [Néphrite aiguë ou subaiguë, Hépatonéphrite]
       RG-12: Néphropathies tubulaires régressant après l'arrêt de l'exposition
+      RG-14: atteinte hépatique, rénale
       RG-21: Néphrite azotémique
       RG-96: insuffisance rénale aiguë
       RA-10: insuffisance rénale aiguë
       RA-12: Néphrite azotémique
+      RA-13: atteinte hépatique, rénale
       RA-21: Néphropathies tubulaires régressant après l'arrêt de l'exposition
       RA-56: insuffisance rénale aiguë
   - label: insuffisance rénale chronique

@@ -28,11 +28,22 @@ classes:
       RG-98: [sciatique par hernie discale, radiculalgie crurale par hernie discale]
       RA-57: [sciatique par hernie discale, radiculalgie crurale par hernie discale]
       RA-57bis: [sciatique par hernie discale, radiculalgie crurale par hernie discale]
+  - id: low-back-conditions
+    label: seulement avec sciatique ou cruralgie par hernie discale
+    links:
+      RG-97: [sciatique par hernie discale, radiculalgie crurale par hernie discale]
+      RG-98: [sciatique par hernie discale, radiculalgie crurale par hernie discale]
+      RA-57: [sciatique par hernie discale, radiculalgie crurale par hernie discale]
+      RA-57bis: [sciatique par hernie discale, radiculalgie crurale par hernie discale]
   - id: meniscus-lesions
     label: lésions chroniques du ménisque
     links:
       RG-79: Lésions chroniques à caractère dégénératif du ménisque
       RA-53: Lésions chroniques du ménisque
+  - id: knee-cartilage-lesions
+    label: seulement avec une lésion chronique du ménisque
+    links:
+      RG-79: ménisque isolées ou associées à des lésions du cartilage articulaire
   - id: carpal-osteonecrosis
     label: ostéonécroses du poignet
     links:
@@ -404,7 +415,7 @@ entries:
       RA-53: fissuration ou rupture du ménisque
   - label: lésion du cartilage du genou
     synonyms: [chondropathie du genou, knee cartilage lesion]
-    links: { RG-79: ménisque isolées ou associées à des lésions du cartilage articulaire }
+    classes: [knee-cartilage-lesions]
   - label: hernie discale
     synonyms:
       [
@@ -452,7 +463,7 @@ entries:
       RA-57bis: radiculalgie crurale par hernie discale
   - label: lombalgie
     synonyms: [lombalgie chronique, douleur lombaire, lumbago, tour de reins, low back pain]
-    classes: [lumbar-disc-herniation]
+    classes: [low-back-conditions]
   - label: mal de dos
     synonyms:
       [
@@ -466,9 +477,9 @@ entries:
         backache,
         back pain,
       ]
-    classes: [lumbar-disc-herniation]
+    classes: [low-back-conditions]
   - label: mal aux reins
-    classes: [lumbar-disc-herniation]
+    classes: [low-back-conditions]
   - label: discopathie lombaire
     synonyms:
       [
@@ -478,7 +489,7 @@ entries:
         protrusion discale,
         lumbar disc disease,
       ]
-    classes: [lumbar-disc-herniation]
+    classes: [low-back-conditions]
   - label: radiculalgie
     synonyms: [radiculopathie, douleur radiculaire, radiculite, radiculopathy]
     classes: [lumbar-disc-herniation]

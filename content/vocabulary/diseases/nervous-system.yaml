@@ -230,11 +230,16 @@ entries:
   - label: hallucinations
     links: { RG-1: hallucinations, RA-18: hallucinations }
   - label: convulsions
-    synonyms: [épilepsie, crise d'épilepsie, crise convulsive, seizures, epilepsy]
+    synonyms: [crise convulsive, seizures]
     links:
       RG-1: convulsions
       RG-26: [crises épileptiformes, crises épileptiques]
       RA-18: convulsions
+      RA-23: [crises épileptiformes, crises épileptiques]
+  - label: crise d'épilepsie
+    synonyms: [épilepsie, epilepsy]
+    links:
+      RG-26: [crises épileptiformes, crises épileptiques]
       RA-23: [crises épileptiformes, crises épileptiques]
   - label: tremblements
     synonyms: [tremblement intentionnel, tremor]
@@ -243,6 +248,9 @@ entries:
       RG-26: tremblements intentionnels
       RA-12: tremblement intentionnel
       RA-23: tremblements intentionnels
+  - label: tremblement de repos
+    synonyms: [resting tremor]
+    classes: [parkinsonism]
   - label: ataxie
     synonyms: [troubles de la coordination, ataxia]
     links:

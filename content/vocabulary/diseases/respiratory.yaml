@@ -5,7 +5,6 @@ classes:
     links:
       RG-10bis: asthme
       RG-15bis: asthme
-      RG-34: dyspnée asthmatiforme
       RG-37bis: asthme
       RG-41: asthme
       RG-43: asthme
@@ -19,9 +18,8 @@ classes:
       RG-74: asthme
       RG-82: asthme
       RG-95: asthme
-      RA-11: dyspnée asthmatiforme
       RA-28: asthme
-      RA-36: 'respiratoire (cf tableau 45 A, B, C)'
+      RA-36: respiratoire (cf tableau 45 A, B, C)
       RA-43: asthme
       RA-45: asthme
   - id: allergic-rhinitis
@@ -149,28 +147,6 @@ classes:
         ]
       RA-47:
         [plaques calcifiées ou non, pleurésie exsudative, épaississement de la plèvre viscérale]
-  - id: allergic-asthma
-    label: asthme récidivant
-    links:
-      RG-10bis: asthme
-      RG-15bis: asthme
-      RG-37bis: asthme
-      RG-41: asthme
-      RG-43: asthme
-      RG-47: asthme
-      RG-49bis: asthme
-      RG-50: asthme
-      RG-62: asthme
-      RG-63: asthme
-      RG-66: asthme
-      RG-70: asthme
-      RG-74: asthme
-      RG-82: asthme
-      RG-95: asthme
-      RA-28: asthme
-      RA-36: 'respiratoire (cf tableau 45 A, B, C)'
-      RA-43: asthme
-      RA-45: asthme
 
 entries:
   - label: asthme
@@ -186,13 +162,16 @@ entries:
       tables: [RG-66, RA-45]
   - label: asthme allergique
     synonyms: [allergic asthma]
-    classes: [allergic-asthma]
+    classes: [asthma]
     main:
       label: asthme allergique récidivant ou confirmé par test
       tables: [RG-66, RA-45]
   - label: dyspnée asthmatiforme
     synonyms: [bronchospasme, respiration sifflante, hyperréactivité bronchique, wheezing]
     classes: [asthma]
+    links:
+      RG-34: dyspnée asthmatiforme
+      RA-11: dyspnée asthmatiforme
   - label: rhinite
     synonyms: [nez qui coule, nez bouché, éternuements, rhinorrhée]
     classes: [allergic-rhinitis, irritant-rhinitis]
@@ -250,7 +229,11 @@ entries:
     links: { RG-62: Syndrome bronchique récidivant, RA-43: Syndrome bronchique récidivant }
   - label: emphysème
     synonyms: [emphysème pulmonaire, emphysema]
+    classes: [copd]
     links: { RG-44: emphysème, RG-44bis: emphysème }
+    main:
+      label: emphysème expressément désigné
+      tables: [RG-44, RG-44bis]
   - label: byssinose
     synonyms: [syndrome du lundi, syndrome respiratoire obstructif aigu, byssinosis]
     links:
@@ -320,7 +303,9 @@ entries:
     links: { RG-25: Affections dues à l'inhalation de poussières de houille }
   - label: schistose
     synonyms: [slate pneumoconiosis]
-    links: { RG-25: poudre d'ardoise (schiste en poudre) }
+    links:
+      RG-25: poudre d'ardoise (schiste en poudre)
+      RA-22: poussières de silice cristalline
   - label: kaolinose
     synonyms: [kaolinosis]
     links: { RG-25: kaolinose, RA-22: kaolinose }
@@ -418,11 +403,13 @@ entries:
       RG-66: insuffisance respiratoire
       RG-70: insuffisance respiratoire
       RG-82: Manifestations respiratoires chroniques
+      RG-90: bronchopneumopathie chronique obstructive
       RG-91: déficit respiratoire chronique
       RG-94: déficit respiratoire chronique
       RA-25: insuffisance respiratoire
       RA-43: Complications (cf. tableau 45 D)
       RA-45: insuffisance respiratoire
+      RA-54: broncho-pneumopathie chronique obstructive
   - label: insuffisance respiratoire chronique
     synonyms: [chronic respiratory failure]
     links:
@@ -431,11 +418,13 @@ entries:
       RG-66: insuffisance respiratoire chronique
       RG-70: insuffisance respiratoire chronique
       RG-82: Manifestations respiratoires chroniques
+      RG-90: bronchopneumopathie chronique obstructive
       RG-91: déficit respiratoire chronique
       RG-94: déficit respiratoire chronique
       RA-25: Insuffisance respiratoire liée à un granulome pulmonaire
       RA-43: Complications (cf. tableau 45 D)
       RA-45: insuffisance respiratoire chronique
+      RA-54: broncho-pneumopathie chronique obstructive
   - label: insuffisance respiratoire aiguë
     synonyms: [détresse respiratoire, acute respiratory failure]
     links:

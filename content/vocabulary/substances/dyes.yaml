@@ -24,8 +24,10 @@ entries:
     links: { RG-15ter: CI direct brown 95 }
   - name: colorants azoïques
     synonyms: [azo dyes]
-    classes: [aromatic-amines, skin-sensitisers]
-    links: { RG-15ter: colorants suivants dérivés de la benzidine }
+    classes: [aromatic-amines, skin-sensitisers, respiratory-sensitisers]
+    links:
+      RG-15ter: colorants suivants dérivés de la benzidine
+      RG-66: Préparation et mise en œuvre de colorants
   - name: CI Disperse Blue 1
     cas: { 2475-45-8: clp }
     synonyms: ['1,4,5,8-tétraaminoanthraquinone']

@@ -8,6 +8,12 @@ classes:
   - id: unrefined-oils
     label: huiles minérales peu ou non raffinées
     links: { RG-36bis: huiles minérales peu ou non raffinées }
+  - id: cutting-fluid-additives
+    label: additifs des fluides de coupe aqueux
+    links:
+      RG-49: éthanolamines ou de produits en contenant
+      RG-49bis: éthanolamines ou de produits en contenant
+      RG-65: Benzisothiazoline-3-one
   - id: cracking-residue-products
     label: produits pouvant contenir des résidus de craquage
     links: { RG-36bis: résidus de craquage }
@@ -17,23 +23,22 @@ entries:
     classes: [mineral-oils]
     links: { RG-36bis: huiles minérales peu ou non raffinées }
   - name: huile de coupe
-    synonyms:
-      [
-        fluide de coupe,
-        fluide d'usinage,
-        huile d'usinage,
-        huile entière,
-        cutting oil,
-        metalworking fluid,
-      ]
-    classes: [mineral-oils, skin-sensitisers]
+    synonyms: [fluide de coupe, fluide d'usinage, huile d'usinage, cutting oil, metalworking fluid]
+    classes: [mineral-oils, skin-sensitisers, cutting-fluid-additives, respiratory-sensitisers]
     links:
       RG-36bis: huiles minérales peu ou non raffinées
       RG-66bis: aérosols d'huile de coupe contaminée
+  - name: huile entière
+    synonyms: [neat oil]
+    classes: [mineral-oils, skin-sensitisers]
+    links:
+      RG-36bis: huiles minérales peu ou non raffinées
   - name: huile soluble
     synonyms: [fluide de coupe aqueux, liquide de coupe, émulsion de coupe]
-    classes: [mineral-oils, skin-sensitisers]
-    links: { RG-66bis: aérosols d'huile de coupe contaminée }
+    classes: [mineral-oils, skin-sensitisers, cutting-fluid-additives, respiratory-sensitisers]
+    links:
+      RG-36bis: huiles minérales peu ou non raffinées
+      RG-66bis: aérosols d'huile de coupe contaminée
   - name: huile de trempe
     classes: [mineral-oils]
     links: { RG-36: trempe à l'huile, RG-36bis: huiles minérales peu ou non raffinées }

@@ -7,7 +7,7 @@ entries:
   - name: béryllium
     cas: { 7440-41-7: clp }
     synonyms: [glucinium, sels de béryllium, poussières de béryllium]
-    classes: [beryllium-compounds]
+    classes: [beryllium-compounds, skin-sensitisers]
   - name: alliages de béryllium
     synonyms: [cuprobéryllium, cuivre au béryllium, bronze au béryllium, beryllium copper]
     classes: [beryllium-compounds]
@@ -15,7 +15,7 @@ entries:
   - name: oxyde de béryllium
     cas: { 1304-56-9: clp }
     synonyms: [glucine, beryllium oxide]
-    classes: [beryllium-compounds]
+    classes: [beryllium-compounds, skin-sensitisers]
   - name: hydroxyde de béryllium
     cas: { 13327-32-7: tsca }
     synonyms: [beryllium hydroxide]

@@ -10,20 +10,26 @@ classes:
   - id: nickel-mattes
     label: mattes de nickel
     links: { RG-37ter: grillage de mattes de nickel }
+  - id: nickel-metal
+    label: par les oxydes et les sels que forme le métal
+    links:
+      RG-37: les oxydes et les sels de nickel
+      RG-37bis: Nickelage électrolytique des métaux
 entries:
   - name: nickel
     cas: { 7440-02-0: clp }
-    synonyms: [composés du nickel]
+    synonyms: [nickel métallique]
+    classes: [nickel-metal]
     links:
-      RG-37: les oxydes et les sels de nickel
-      RG-37bis: les oxydes et les sels de nickel
-      RG-37ter: grillage de mattes de nickel
       RA-44: Manipulation ou emploi habituels, dans l'activité professionnelle, de tous produits
       RA-45: Manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits
+  - name: composés du nickel
+    synonyms: [nickel compounds]
+    classes: [nickel-oxides-and-salts, nickel-mattes]
   - name: matte de nickel
     cas: { 69012-50-6: clp }
     synonyms: [nickel matte]
-    classes: [nickel-mattes]
+    classes: [nickel-mattes, skin-sensitisers]
   - name: sels de nickel
     synonyms: [bain de nickelage, nickel salts]
     classes: [nickel-oxides-and-salts]

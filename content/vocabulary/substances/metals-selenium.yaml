@@ -31,7 +31,7 @@ entries:
   - name: sélénite de sodium
     cas: { 10102-18-8: clp, 26970-82-1: pubchem }
     synonyms: [sodium selenite]
-    classes: [inorganic-selenium-compounds]
+    classes: [inorganic-selenium-compounds, skin-sensitisers]
   - name: séléniate de sodium
     cas: { 13410-01-0: tsca }
     synonyms: [sélénate de sodium, sodium selenate]

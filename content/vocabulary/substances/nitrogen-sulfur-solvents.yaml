@@ -5,6 +5,11 @@ classes:
     links:
       RG-84: dérivés nitrés des hydrocarbures aliphatiques
       RA-48: dérivés nitrés des hydrocarbures aliphatiques
+  - id: lactam-solvents
+    label: solvants proches des cétones, non nommés par le tableau
+    links:
+      RG-84: solvants organiques liquides à usage professionnel
+      RA-48: solvants organiques liquides à usage professionnel
 entries:
   - name: nitrométhane
     cas: { 75-52-5: clp }
@@ -26,6 +31,14 @@ entries:
     cas: { 127-19-5: labour_code }
     synonyms: ['N,N-diméthylacétamide', DMAC]
     links: { RG-84: dimétylacétamine, RA-48: diméthylacétamide }
+  - name: N-méthyl-2-pyrrolidone
+    cas: { 872-50-4: clp }
+    synonyms: [NMP, N-méthylpyrrolidone, 1-méthyl-2-pyrrolidone]
+    classes: [lactam-solvents]
+  - name: N-éthyl-2-pyrrolidone
+    cas: { 2687-91-4: clp }
+    synonyms: [N-éthylpyrrolidone, 1-éthylpyrrolidin-2-one]
+    classes: [lactam-solvents]
   - name: acétonitrile
     cas: { 75-05-8: labour_code }
     synonyms: [cyanométhane, cyanure de méthyle]

@@ -1,7 +1,7 @@
 families: [pesticides]
 classes:
   - id: biocidal-products
-    label: biocides
+    label: produits employés comme biocides
     links:
       RG-102: ainsi qu'aux biocides et aux antiparasitaires vétérinaires
       RA-58: ainsi qu'aux biocides et aux antiparasitaires vétérinaires
@@ -45,7 +45,7 @@ entries:
   - name: 2-phénylphénol
     cas: { 90-43-7: sandre }
     synonyms: [orthophénylphénol, OPP, biphényl-2-ol]
-    classes: [biocidal-products, fungicides]
+    classes: [biocidal-products, fungicides, skin-sensitisers]
   - name: orthophénylphénate de sodium
     cas: { 132-27-4: c3po }
     synonyms: [sodium orthophenylphenate]
@@ -53,7 +53,7 @@ entries:
   - name: TCMTB
     cas: { 21564-17-0: sandre }
     synonyms: [2-(thiocyanométhylthio)benzothiazole]
-    classes: [biocidal-products, fungicides]
+    classes: [biocidal-products, fungicides, skin-sensitisers]
   - name: hypochlorite de calcium
     cas: { 7778-54-3: clp }
     synonyms: [calcium hypochlorite]
@@ -73,7 +73,7 @@ entries:
   - name: chlorophène
     cas: { 120-32-1: sandre }
     synonyms: [clorophene, 2-benzyl-4-chlorophénol]
-    classes: [biocidal-products]
+    classes: [biocidal-products, skin-sensitisers]
   - name: cybutryne
     cas: { 28159-98-0: sandre }
     synonyms: [Irgarol]

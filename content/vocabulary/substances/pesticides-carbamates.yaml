@@ -25,7 +25,7 @@ entries:
     classes: [anticholinesterase-carbamates, heterocyclic-carbamates, pesticides]
   - name: carbosulfan
     cas: { 55285-14-8: sandre }
-    classes: [anticholinesterase-carbamates, heterocyclic-carbamates, pesticides]
+    classes: [anticholinesterase-carbamates, heterocyclic-carbamates, pesticides, skin-sensitisers]
   - name: dimétilan
     cas: { 644-64-4: sandre }
     classes: [anticholinesterase-carbamates, heterocyclic-carbamates, pesticides]
@@ -36,7 +36,7 @@ entries:
   - name: furathiocarbe
     cas: { 65907-30-4: sandre }
     synonyms: [furathiocarb]
-    classes: [anticholinesterase-carbamates, heterocyclic-carbamates, pesticides]
+    classes: [anticholinesterase-carbamates, heterocyclic-carbamates, pesticides, skin-sensitisers]
   - name: isolane
     cas: { 119-38-0: clp }
     synonyms: [isolan]
@@ -44,7 +44,7 @@ entries:
   - name: pyrimicarbe
     cas: { 23103-98-2: sandre }
     synonyms: [pirimicarb, pirimicarbe, Pirimor]
-    classes: [anticholinesterase-carbamates, heterocyclic-carbamates, pesticides]
+    classes: [anticholinesterase-carbamates, heterocyclic-carbamates, pesticides, skin-sensitisers]
   - name: alanycarbe
     cas: { 83130-01-2: ephy }
     synonyms: [alanycarb]
@@ -79,11 +79,11 @@ entries:
     classes: [anticholinesterase-carbamates, pesticides]
   - name: formétanate
     cas: { 22259-30-9: sandre }
-    classes: [anticholinesterase-carbamates, pesticides]
+    classes: [anticholinesterase-carbamates, pesticides, skin-sensitisers]
   - name: chlorhydrate de formétanate
     cas: { 23422-53-9: sandre }
     synonyms: [formetanate hydrochloride, Dicarzol]
-    classes: [anticholinesterase-carbamates, pesticides]
+    classes: [anticholinesterase-carbamates, pesticides, skin-sensitisers]
   - name: isoprocarbe
     cas: { 2631-40-5: sandre }
     synonyms: [isoprocarb]

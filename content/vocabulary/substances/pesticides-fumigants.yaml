@@ -31,7 +31,7 @@ entries:
   - name: 1,3-dichloropropène
     cas: { 542-75-6: sandre }
     synonyms: [dichloropropène, Telone]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: dazomet
     cas: { 533-74-4: sandre }
     synonyms: [Basamid]
@@ -39,7 +39,7 @@ entries:
   - name: isothiocyanate de méthyle
     cas: { 556-61-6: sandre }
     synonyms: [MITC, methyl isothiocyanate]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: tétrathiocarbonate de sodium
     cas: { 7345-69-9: sandre }
     synonyms: [sodium tetrathiocarbonate]

@@ -9,31 +9,31 @@ entries:
   - name: captane
     cas: { 133-06-2: sandre }
     synonyms: [captan, Merpan]
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
     links: { RG-66: 'fungicides, notamment les phtalimide' }
   - name: folpel
     cas: { 133-07-3: sandre }
     synonyms: [folpet, Folpan]
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
     links: { RG-66: 'fungicides, notamment les phtalimide' }
   - name: captafol
     cas: { 2425-06-1: sandre }
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
     links: { RG-66: 'fungicides, notamment les phtalimide' }
   - name: chlorothalonil
     cas: { 1897-45-6: sandre }
     synonyms: [tétrachloroisophtalonitrile, tétrachlorophtalonitrile, Daconil]
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
     links: { RG-66: tétrachlorophtalonitrile }
   - name: quintozène
     cas: { 82-68-8: sandre }
     synonyms: [PCNB]
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
     links: { RG-13: dérivés nitrés et chloronitrés des hydrocarbures benzéniques }
   - name: tecnazène
     cas: { 117-18-0: sandre }
     synonyms: [TCNB]
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
     links: { RG-13: dérivés nitrés et chloronitrés des hydrocarbures benzéniques }
   - name: dicloran
     cas: { 99-30-9: sandre }
@@ -124,7 +124,7 @@ entries:
     classes: [fungicides, pesticides]
   - name: acibenzolar-S-méthyl
     cas: { 135158-54-2: sandre }
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: amétoctradine
     cas: { 865318-97-4: sandre }
     synonyms: [ametoctradin]
@@ -157,11 +157,11 @@ entries:
   - name: bénomyl
     cas: { 17804-35-2: sandre }
     synonyms: [Benlate]
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: benthiavalicarbe
     cas: { 177406-68-7: c3po, 413615-35-7: sandre }
     synonyms: [benthiavalicarb]
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: benzovindiflupyr
     cas: { 1072957-71-1: sandre }
     classes: [fungicides, pesticides]
@@ -181,19 +181,19 @@ entries:
     classes: [fungicides, pesticides]
   - name: bupirimate
     cas: { 41483-43-6: sandre }
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: carbendazime
     cas: { 10605-21-7: sandre }
     synonyms: [carbendazim, Bavistine]
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: carboxine
     cas: { 5234-68-4: sandre }
     synonyms: [carboxin]
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: chinométhionate
     cas: { 2439-01-2: sandre }
     synonyms: [chinomethionat]
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: chlozolinate
     cas: { 72391-46-9: ephy, 84332-86-5: sandre }
     classes: [fungicides, pesticides]
@@ -207,13 +207,13 @@ entries:
     classes: [fungicides, pesticides]
   - name: cymoxanil
     cas: { 57966-95-7: sandre }
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: cyproconazole
     cas: { 94361-06-5: sandre }
     classes: [fungicides, pesticides]
   - name: cyprodinil
     cas: { 121552-61-2: sandre }
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: cyprofurame
     cas: { 69581-33-5: sandre }
     synonyms: [cyprofuram]
@@ -221,7 +221,7 @@ entries:
   - name: dichlofluanide
     cas: { 1085-98-9: sandre }
     synonyms: [dichlofluanid, Euparene]
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: dichlone
     cas: { 117-80-6: sandre }
     classes: [fungicides, pesticides]
@@ -253,7 +253,7 @@ entries:
     classes: [fungicides, pesticides]
   - name: ditalimfos
     cas: { 5131-24-8: sandre }
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: dithianon
     cas: { 3347-22-6: sandre }
     synonyms: [Delan]
@@ -261,11 +261,11 @@ entries:
   - name: dodémorphe
     cas: { 1593-77-7: sandre }
     synonyms: [dodemorph]
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: acétate de dodémorphe
     cas: { 31717-87-0: c3po }
     synonyms: [dodemorph acetate]
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: dodine
     cas: { 2439-10-3: sandre }
     synonyms: [doguadine]
@@ -281,7 +281,7 @@ entries:
     classes: [fungicides, pesticides]
   - name: étridiazole
     cas: { 2593-15-9: sandre }
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: famoxadone
     cas: { 131807-57-3: sandre }
     classes: [fungicides, pesticides]
@@ -314,7 +314,7 @@ entries:
   - name: fenpropidine
     cas: { 67306-00-7: sandre }
     synonyms: [fenpropidin]
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: fenpropimorphe
     cas: { 67564-91-4: sandre }
     synonyms: [fenpropimorph, Corbel]
@@ -324,7 +324,7 @@ entries:
     classes: [fungicides, pesticides]
   - name: fluazinam
     cas: { 79622-59-6: sandre }
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: fludioxonil
     cas: { 131341-86-1: sandre }
     classes: [fungicides, pesticides]
@@ -366,7 +366,7 @@ entries:
     classes: [fungicides, pesticides]
   - name: fubéridazole
     cas: { 3878-19-1: sandre }
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: furalaxyl
     cas: { 57646-30-7: sandre }
     classes: [fungicides, pesticides]
@@ -379,14 +379,14 @@ entries:
     classes: [fungicides, pesticides]
   - name: hexaconazole
     cas: { 79983-71-4: sandre }
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: 8-hydroxyquinoléine
     cas: { 148-24-3: c3po }
     synonyms: [oxyquinoléine, 8-hydroxyquinoline]
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: hymexazol
     cas: { 10004-44-1: sandre }
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: imazalil
     cas: { 35554-44-0: sandre }
     synonyms: [énilconazole]
@@ -408,7 +408,7 @@ entries:
     classes: [fungicides, pesticides]
   - name: isopyrazam
     cas: { 881685-58-1: sandre, 683777-13-1: ephy, 683777-14-2: ephy }
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: krésoxim-méthyl
     cas: { 143390-89-0: sandre }
     classes: [fungicides, pesticides]
@@ -421,7 +421,7 @@ entries:
     classes: [fungicides, pesticides]
   - name: méfentrifluconazole
     cas: { 1417782-03-6: sandre }
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: mépanipyrime
     cas: { 110235-47-7: sandre }
     synonyms: [mepanipyrim]
@@ -431,7 +431,7 @@ entries:
     classes: [fungicides, pesticides]
   - name: métalaxyl
     cas: { 57837-19-1: c3po }
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: métalaxyl-M
     cas: { 70630-17-0: sandre }
     synonyms: [méfénoxam]
@@ -509,7 +509,7 @@ entries:
     classes: [fungicides, pesticides]
   - name: propiconazole
     cas: { 60207-90-1: sandre }
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: proquinazide
     cas: { 189278-12-4: sandre }
     synonyms: [proquinazid]
@@ -541,7 +541,7 @@ entries:
   - name: quinoxyfène
     cas: { 124495-18-7: sandre }
     synonyms: [quinoxyfen]
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: sédaxane
     cas: { 874967-67-6: sandre }
     classes: [fungicides, pesticides]
@@ -551,7 +551,7 @@ entries:
     classes: [fungicides, pesticides]
   - name: spiroxamine
     cas: { 118134-30-8: sandre }
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: tébuconazole
     cas: { 107534-96-3: sandre }
     synonyms: [Folicur]
@@ -565,11 +565,11 @@ entries:
   - name: tolylfluanide
     cas: { 731-27-1: sandre }
     synonyms: [tolylfluanid]
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: triadiméfone
     cas: { 43121-43-3: sandre }
     synonyms: [triadimefon, Bayleton]
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: triadiménol
     cas: { 55219-65-3: sandre }
     classes: [fungicides, pesticides]
@@ -586,10 +586,10 @@ entries:
   - name: trifloxystrobine
     cas: { 141517-21-7: sandre }
     synonyms: [trifloxystrobin]
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: triflumizole
     cas: { 99387-89-0: sandre, 68694-11-1: clp }
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: triforine
     cas: { 26644-46-2: sandre }
     classes: [fungicides, pesticides]
@@ -602,7 +602,7 @@ entries:
   - name: vinclozoline
     cas: { 50471-44-8: sandre }
     synonyms: [vinclozolin, Ronilan]
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]
   - name: zoxamide
     cas: { 156052-68-5: sandre }
-    classes: [fungicides, pesticides]
+    classes: [fungicides, pesticides, skin-sensitisers]

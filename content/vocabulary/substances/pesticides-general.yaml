@@ -23,6 +23,12 @@ entries:
         plant protection products,
       ]
     classes: [pesticides]
+  - name: produits phytosanitaires sensibilisants
+    synonyms: [pesticides sensibilisants]
+    classes: [skin-sensitisers, respiratory-sensitisers]
+    links:
+      RG-65: [Insecticides organochlorés, Dithiocarbamates]
+      RG-66: utilisation de fungicides
   - name: herbicides
     synonyms: [désherbants, débroussaillants, défoliants, défanants, weedkiller]
     classes: [pesticides]
@@ -57,6 +63,9 @@ entries:
   - name: fumigants
     synonyms: [produits de fumigation]
     classes: [pesticides]
+    links:
+      RG-26: emploi du bromure de méthyle
+      RA-23: emploi du bromure de méthyle
   - name: régulateurs de croissance des plantes
     synonyms: [raccourcisseurs de paille, antigerminatifs, plant growth regulators]
     classes: [pesticides]

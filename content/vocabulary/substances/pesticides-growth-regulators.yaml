@@ -56,7 +56,7 @@ entries:
   - name: cyanamide
     cas: { 420-04-2: sandre }
     synonyms: [cyanamide d'hydrogène, Dormex]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: cyanamide calcique
     cas: { 156-62-7: sandre }
     synonyms: [calcium cyanamide]
@@ -80,7 +80,7 @@ entries:
   - name: flumétraline
     cas: { 62924-70-3: sandre }
     synonyms: [flumetralin]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: flurprimidol
     cas: { 56425-91-3: sandre }
     classes: [pesticides]
@@ -120,7 +120,7 @@ entries:
   - name: trinexapac-éthyl
     cas: { 95266-40-3: sandre }
     synonyms: [Moddus]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: uniconazole
     cas: { 83657-22-1: sandre }
     classes: [pesticides]

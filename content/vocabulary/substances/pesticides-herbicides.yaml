@@ -26,7 +26,7 @@ entries:
   - name: 2,4-D
     cas: { 94-75-7: sandre }
     synonyms: ['acide 2,4-dichlorophénoxyacétique', '2,4-dichlorophenoxyacetic acid']
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: 2,4-D-diméthylammonium
     cas: { 2008-39-1: sandre }
     classes: [pesticides]
@@ -96,7 +96,7 @@ entries:
   - name: acétochlore
     cas: { 34256-82-1: sandre }
     synonyms: [acetochlor]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: acifluorfène
     cas: { 62476-59-9: ephy, 50594-66-6: sandre }
     synonyms: [acifluorfen]
@@ -104,11 +104,11 @@ entries:
   - name: aclonifène
     cas: { 74070-46-5: sandre }
     synonyms: [aclonifen]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: alachlore
     cas: { 15972-60-8: sandre }
     synonyms: [alachlor, Lasso]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: alloxydime
     cas: { 66003-55-2: ephy }
     synonyms: [alloxydim]
@@ -131,11 +131,11 @@ entries:
   - name: asulame
     cas: { 2302-17-2: c3po, 3337-71-1: sandre }
     synonyms: [asulam, Asulox]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: atrazine
     cas: { 1912-24-9: sandre }
     synonyms: [Gesaprime]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: azafénidine
     cas: { 68049-83-2: clp }
     synonyms: [azafenidin]
@@ -149,7 +149,7 @@ entries:
   - name: barbane
     cas: { 101-27-9: sandre }
     synonyms: [barban]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: béflubutamide
     cas: { 113614-08-7: sandre }
     synonyms: [beflubutamid]
@@ -161,7 +161,7 @@ entries:
   - name: benfluraline
     cas: { 1861-40-1: sandre }
     synonyms: [benfluralin]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: benfurésate
     cas: { 68505-69-1: sandre }
     classes: [pesticides]
@@ -170,11 +170,11 @@ entries:
     classes: [pesticides]
   - name: bensulfuron-méthyl
     cas: { 83055-99-6: sandre }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: bentazone
     cas: { 25057-89-0: sandre }
     synonyms: [Basagran]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: benzobicyclon
     cas: { 156963-66-5: sandre }
     classes: [pesticides]
@@ -229,7 +229,7 @@ entries:
   - name: chloridazone
     cas: { 1698-60-8: sandre }
     synonyms: [chloridazon, Pyramine]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: chloroxuron
     cas: { 1982-47-4: sandre }
     classes: [pesticides]
@@ -252,7 +252,7 @@ entries:
     classes: [pesticides]
   - name: cinidon-éthyl
     cas: { 142891-20-1: sandre }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: cinméthyline
     cas: { 87818-31-3: sandre }
     synonyms: [cinmethylin]
@@ -263,10 +263,10 @@ entries:
   - name: cléthodime
     cas: { 99129-21-2: sandre }
     synonyms: [clethodim]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: clodinafop-propargyl
     cas: { 105512-06-9: sandre }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: clomazone
     cas: { 81777-89-1: sandre }
     classes: [pesticides]
@@ -327,14 +327,14 @@ entries:
     classes: [pesticides]
   - name: dichlorprop-P
     cas: { 15165-67-0: sandre }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: diclofop
     cas: { 40843-25-2: sandre }
     classes: [pesticides]
   - name: diclofop-méthyl
     cas: { 51338-27-3: sandre }
     synonyms: [Illoxan]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: diéthatyl-éthyl
     cas: { 38727-55-8: sandre }
     classes: [pesticides]
@@ -355,7 +355,7 @@ entries:
   - name: diméthachlore
     cas: { 50563-36-5: sandre }
     synonyms: [dimethachlor]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: diméthénamide
     cas: { 87674-68-8: c3po }
     synonyms: [dimethenamid]
@@ -363,7 +363,7 @@ entries:
   - name: diméthénamide-P
     cas: { 163515-14-8: sandre }
     synonyms: [dimethenamid-P, DMTA-P]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: dimexano
     cas: { 1468-37-7: ephy }
     classes: [pesticides]
@@ -393,7 +393,7 @@ entries:
     classes: [pesticides]
   - name: éthidimuron
     cas: { 30043-49-3: sandre }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: éthofumésate
     cas: { 26225-79-6: sandre }
     classes: [pesticides]
@@ -406,13 +406,13 @@ entries:
     classes: [pesticides]
   - name: fénoxaprop-éthyl
     cas: { 66441-23-4: clp }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: fénoxaprop-P
     cas: { 113158-40-0: sandre }
     classes: [pesticides]
   - name: fénoxaprop-P-éthyl
     cas: { 71283-80-2: sandre }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: fénuron
     cas: { 101-42-8: sandre }
     classes: [pesticides]
@@ -449,7 +449,7 @@ entries:
   - name: flufénacet
     cas: { 142459-58-3: sandre }
     synonyms: [thiafluamide]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: flumioxazine
     cas: { 103361-09-7: sandre }
     synonyms: [flumioxazin]
@@ -480,7 +480,7 @@ entries:
     classes: [pesticides]
   - name: flurochloridone
     cas: { 61213-25-0: sandre }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: fluroxypyr
     cas: { 69377-81-7: sandre }
     synonyms: [Starane]
@@ -564,7 +564,7 @@ entries:
   - name: isoxadifène-éthyl
     cas: { 163520-33-0: sandre }
     synonyms: [isoxadifen-éthyle]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: isoxaflutole
     cas: { 141112-29-0: sandre }
     classes: [pesticides]
@@ -610,7 +610,7 @@ entries:
   - name: métazachlore
     cas: { 67129-08-2: sandre }
     synonyms: [metazachlor, Butisan]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: méthabenzthiazuron
     cas: { 18691-97-9: sandre }
     synonyms: [Tribunil]
@@ -631,7 +631,7 @@ entries:
   - name: S-métolachlore
     cas: { 87392-12-9: c3po }
     synonyms: [S-metolachlor, Dual Gold, Mercantor]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: métosulame
     cas: { 139528-85-1: sandre }
     synonyms: [metosulam]
@@ -648,7 +648,7 @@ entries:
     classes: [pesticides]
   - name: molinate
     cas: { 2212-67-1: sandre }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: monalide
     cas: { 7287-36-7: sandre }
     classes: [pesticides]
@@ -723,7 +723,7 @@ entries:
   - name: péthoxamide
     cas: { 106700-29-2: sandre }
     synonyms: [pethoxamid]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: phenmédiphame
     cas: { 13684-63-4: sandre }
     synonyms: [phenmedipham, Betanal]
@@ -739,7 +739,7 @@ entries:
   - name: pinoxadène
     cas: { 243973-20-8: sandre }
     synonyms: [pinoxaden]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: prétilachlore
     cas: { 51218-49-6: sandre }
     synonyms: [pretilachlor]
@@ -747,7 +747,7 @@ entries:
   - name: profoxydime
     cas: { 139001-49-3: sandre }
     synonyms: [profoxydim]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: prométryne
     cas: { 7287-19-6: sandre }
     synonyms: [prometryn]
@@ -755,7 +755,7 @@ entries:
   - name: propachlore
     cas: { 1918-16-7: sandre }
     synonyms: [propachlor, Ramrod]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: propanil
     cas: { 709-98-8: sandre }
     classes: [pesticides]
@@ -779,7 +779,7 @@ entries:
   - name: prosulfocarbe
     cas: { 52888-80-9: sandre }
     synonyms: [prosulfocarb]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: prosulfuron
     cas: { 94125-34-5: sandre }
     classes: [pesticides]
@@ -789,20 +789,20 @@ entries:
     classes: [pesticides]
   - name: pyridate
     cas: { 55512-33-9: sandre }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: pyroxsulame
     cas: { 422556-08-9: sandre }
     synonyms: [pyroxsulam]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: quinclorac
     cas: { 84087-01-4: sandre }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: quinmérac
     cas: { 90717-03-6: sandre }
     classes: [pesticides]
   - name: quinoclamine
     cas: { 2797-51-5: sandre }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: quizalofop-éthyl
     cas: { 76578-14-8: pubchem }
     classes: [pesticides]
@@ -831,7 +831,7 @@ entries:
     classes: [pesticides]
   - name: sulcotrione
     cas: { 99105-77-8: sandre }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: sulfosulfuron
     cas: { 141776-32-1: sandre }
     classes: [pesticides]
@@ -844,7 +844,7 @@ entries:
     classes: [pesticides]
   - name: tembotrione
     cas: { 335104-84-2: sandre }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: tépraloxydime
     cas: { 149979-41-9: sandre }
     synonyms: [tepraloxydim]
@@ -886,13 +886,13 @@ entries:
   - name: triallate
     cas: { 2303-17-5: sandre }
     synonyms: [Avadex]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: triasulfuron
     cas: { 82097-50-5: sandre }
     classes: [pesticides]
   - name: tribénuron-méthyl
     cas: { 101200-48-0: sandre }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: triclopyr
     cas: { 55335-06-3: sandre, 64700-56-7: sandre, 57213-69-1: sandre }
     synonyms: [Garlon]
@@ -906,13 +906,13 @@ entries:
   - name: trifluraline
     cas: { 1582-09-8: sandre }
     synonyms: [trifluralin, Treflan]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: triflusulfuron-méthyl
     cas: { 126535-15-7: sandre }
     classes: [pesticides]
   - name: tritosulfuron
     cas: { 142469-14-5: sandre }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: vernolate
     cas: { 1929-77-7: sandre }
     classes: [pesticides]

@@ -19,7 +19,7 @@ entries:
     classes: [pesticides]
   - name: acéquinocyl
     cas: { 57960-19-7: sandre }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: acétamipride
     cas: { 135410-20-7: sandre, 160430-64-8: ephy }
     synonyms: [acetamiprid]
@@ -39,7 +39,7 @@ entries:
   - name: amitraze
     cas: { 33089-61-1: sandre }
     synonyms: [amitraz]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: azadirachtine
     cas: { 11141-17-6: sandre }
     synonyms: [azadirachtin]
@@ -55,11 +55,11 @@ entries:
     classes: [pesticides]
   - name: bifénazate
     cas: { 149877-41-8: sandre }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: bifenthrine
     cas: { 82657-04-3: sandre }
     synonyms: [bifenthrin, Talstar]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: bioresméthrine
     cas: { 28434-01-7: sandre }
     synonyms: [bioresmethrin]
@@ -117,7 +117,7 @@ entries:
   - name: cyflumétofène
     cas: { 400882-07-7: sandre }
     synonyms: [cyflumetofen]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: cyfluthrine
     cas: { 68359-37-5: clp }
     synonyms: [cyfluthrin, Baythroid]
@@ -144,7 +144,7 @@ entries:
   - name: cyperméthrine
     cas: { 52315-07-8: clp }
     synonyms: [cypermethrin]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: zêta-cyperméthrine
     cas: { 97955-44-7: sandre }
     synonyms: [zeta-cypermethrin]
@@ -171,7 +171,7 @@ entries:
   - name: esfenvalérate
     cas: { 66230-04-4: sandre }
     synonyms: [Sumi-Alpha]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: étofenprox
     cas: { 80844-07-1: sandre }
     classes: [pesticides]
@@ -204,7 +204,7 @@ entries:
     classes: [pesticides]
   - name: fenpyroximate
     cas: { 111812-58-9: c3po, 134098-61-6: sandre }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: fenson
     cas: { 80-38-6: sandre }
     synonyms: [fénizon]
@@ -256,10 +256,10 @@ entries:
   - name: indoxacarbe
     cas: { 173584-44-6: c3po, 144171-61-9: sandre }
     synonyms: [indoxacarb]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: lufénuron
     cas: { 103055-07-8: sandre }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: métaflumizone
     cas: { 139968-49-3: sandre }
     classes: [pesticides]
@@ -285,7 +285,7 @@ entries:
   - name: perméthrine
     cas: { 52645-53-1: sandre }
     synonyms: [permethrin]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: propargite
     cas: { 2312-35-8: sandre }
     synonyms: [Omite]
@@ -299,7 +299,7 @@ entries:
     classes: [pesticides]
   - name: pyridalyl
     cas: { 179101-81-6: sandre }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: pyriproxyfène
     cas: { 95737-68-1: sandre }
     synonyms: [pyriproxyfen]
@@ -321,7 +321,7 @@ entries:
   - name: spirodiclofène
     cas: { 148477-71-8: sandre }
     synonyms: [spirodiclofen]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: spiromésifène
     cas: { 283594-90-1: sandre }
     synonyms: [spiromesifen]
@@ -329,7 +329,7 @@ entries:
   - name: spirotétramate
     cas: { 203313-25-1: sandre }
     synonyms: [spirotetramat, Movento]
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: sulfoxaflor
     cas: { 946578-00-3: sandre }
     classes: [pesticides]
@@ -338,7 +338,7 @@ entries:
     classes: [pesticides]
   - name: tébufenpyrad
     cas: { 119168-77-3: sandre }
-    classes: [pesticides]
+    classes: [pesticides, skin-sensitisers]
   - name: téflubenzuron
     cas: { 83121-18-0: sandre }
     classes: [pesticides]

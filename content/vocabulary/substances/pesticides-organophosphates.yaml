@@ -14,6 +14,7 @@ entries:
         anticholinestérasiques,
         inhibiteurs de la cholinestérase,
         organophosphates,
+        produits phytosanitaires organophosphorés,
       ]
     classes: [anticholinesterase-organophosphates, pesticides]
   - name: acéphate
@@ -24,14 +25,14 @@ entries:
     classes: [anticholinesterase-organophosphates, pesticides]
   - name: azaméthiphos
     cas: { 35575-96-3: sandre }
-    classes: [anticholinesterase-organophosphates, pesticides]
+    classes: [anticholinesterase-organophosphates, pesticides, skin-sensitisers]
   - name: azinphos-éthyl
     cas: { 2642-71-9: sandre }
     classes: [anticholinesterase-organophosphates, pesticides]
   - name: azinphos-méthyl
     cas: { 86-50-0: sandre }
     synonyms: [Gusathion]
-    classes: [anticholinesterase-organophosphates, pesticides]
+    classes: [anticholinesterase-organophosphates, pesticides, skin-sensitisers]
   - name: bensulide
     cas: { 741-58-2: sandre }
     classes: [anticholinesterase-organophosphates, pesticides]
@@ -61,7 +62,7 @@ entries:
   - name: chlorpyriphos-méthyl
     cas: { 5598-13-0: sandre }
     synonyms: [chlorpyrifos-methyl, Reldan]
-    classes: [anticholinesterase-organophosphates, pesticides]
+    classes: [anticholinesterase-organophosphates, pesticides, skin-sensitisers]
   - name: chlorthiophos
     cas: { 60238-56-4: sandre, 21923-23-9: clp }
     classes: [anticholinesterase-organophosphates, pesticides]
@@ -110,7 +111,7 @@ entries:
   - name: dichlorvos
     cas: { 62-73-7: sandre }
     synonyms: [DDVP]
-    classes: [anticholinesterase-organophosphates, pesticides]
+    classes: [anticholinesterase-organophosphates, pesticides, skin-sensitisers]
   - name: dicrotophos
     cas: { 141-66-2: sandre }
     classes: [anticholinesterase-organophosphates, pesticides]
@@ -140,7 +141,7 @@ entries:
   - name: éthoprophos
     cas: { 13194-48-4: sandre }
     synonyms: [Mocap]
-    classes: [anticholinesterase-organophosphates, pesticides]
+    classes: [anticholinesterase-organophosphates, pesticides, skin-sensitisers]
   - name: étrimfos
     cas: { 38260-54-7: sandre }
     classes: [anticholinesterase-organophosphates, pesticides]
@@ -170,7 +171,7 @@ entries:
   - name: fosthiazate
     cas: { 98886-44-3: sandre }
     synonyms: [Nemathorin]
-    classes: [anticholinesterase-organophosphates, pesticides]
+    classes: [anticholinesterase-organophosphates, pesticides, skin-sensitisers]
   - name: hepténophos
     cas: { 23560-59-0: sandre }
     classes: [anticholinesterase-organophosphates, pesticides]
@@ -179,7 +180,7 @@ entries:
     classes: [anticholinesterase-organophosphates, pesticides]
   - name: isazofos
     cas: { 42509-80-8: sandre }
-    classes: [anticholinesterase-organophosphates, pesticides]
+    classes: [anticholinesterase-organophosphates, pesticides, skin-sensitisers]
   - name: isofenphos
     cas: { 25311-71-1: sandre }
     classes: [anticholinesterase-organophosphates, pesticides]
@@ -188,7 +189,7 @@ entries:
     classes: [anticholinesterase-organophosphates, pesticides]
   - name: malathion
     cas: { 121-75-5: sandre }
-    classes: [anticholinesterase-organophosphates, pesticides]
+    classes: [anticholinesterase-organophosphates, pesticides, skin-sensitisers]
   - name: mécarbam
     cas: { 2595-54-2: sandre }
     classes: [anticholinesterase-organophosphates, pesticides]
@@ -200,7 +201,7 @@ entries:
     classes: [anticholinesterase-organophosphates, pesticides]
   - name: méthacrifos
     cas: { 62610-77-9: sandre }
-    classes: [anticholinesterase-organophosphates, pesticides]
+    classes: [anticholinesterase-organophosphates, pesticides, skin-sensitisers]
   - name: méthamidophos
     cas: { 10265-92-6: sandre }
     synonyms: [Tamaron]
@@ -246,7 +247,7 @@ entries:
   - name: phosalone
     cas: { 2310-17-0: sandre }
     synonyms: [Zolone]
-    classes: [anticholinesterase-organophosphates, pesticides]
+    classes: [anticholinesterase-organophosphates, pesticides, skin-sensitisers]
   - name: phosmet
     cas: { 732-11-6: sandre }
     synonyms: [Imidan]
@@ -257,7 +258,7 @@ entries:
   - name: phoxime
     cas: { 14816-18-3: sandre }
     synonyms: [phoxim]
-    classes: [anticholinesterase-organophosphates, pesticides]
+    classes: [anticholinesterase-organophosphates, pesticides, skin-sensitisers]
   - name: profénofos
     cas: { 41198-08-7: sandre }
     classes: [anticholinesterase-organophosphates, pesticides]
@@ -317,7 +318,7 @@ entries:
   - name: trichlorfon
     cas: { 52-68-6: sandre }
     synonyms: [métrifonate]
-    classes: [anticholinesterase-organophosphates, pesticides]
+    classes: [anticholinesterase-organophosphates, pesticides, skin-sensitisers]
   - name: trichloronate
     cas: { 327-98-0: sandre }
     classes: [anticholinesterase-organophosphates, pesticides]
@@ -327,7 +328,7 @@ entries:
     classes: [anticholinesterase-organophosphates, pesticides]
   - name: édifenphos
     cas: { 17109-49-8: sandre }
-    classes: [anticholinesterase-organophosphates, fungicides, pesticides]
+    classes: [anticholinesterase-organophosphates, fungicides, pesticides, skin-sensitisers]
   - name: iprobenfos
     cas: { 26087-47-8: sandre }
     classes: [anticholinesterase-organophosphates, fungicides, pesticides]
@@ -336,7 +337,7 @@ entries:
     classes: [anticholinesterase-organophosphates, fungicides, pesticides]
   - name: tolclofos-méthyl
     cas: { 57018-04-9: sandre }
-    classes: [anticholinesterase-organophosphates, fungicides, pesticides]
+    classes: [anticholinesterase-organophosphates, fungicides, pesticides, skin-sensitisers]
   - name: triamiphos
     cas: { 1031-47-6: sandre }
     classes: [anticholinesterase-organophosphates, fungicides, pesticides]

@@ -44,7 +44,7 @@ entries:
   - name: dinitro-orthocrésol
     cas: { 534-52-1: sandre }
     synonyms: [DNOC, '4,6-dinitro-o-crésol', dinitrocrésol, '2-méthyl-4,6-dinitrophénol']
-    classes: [dinitrophenols, pesticides]
+    classes: [dinitrophenols, pesticides, skin-sensitisers]
   - name: dinosèbe
     cas: { 88-85-7: sandre }
     synonyms: [dinoseb, DNBP]
@@ -81,7 +81,7 @@ entries:
   - name: dinocap
     cas: { 39300-45-3: sandre }
     synonyms: [Karathane]
-    classes: [dinitrophenols, fungicides, pesticides]
+    classes: [dinitrophenols, fungicides, pesticides, skin-sensitisers]
   - name: meptyldinocap
     cas: { 131-72-6: sandre }
     classes: [dinitrophenols, fungicides, pesticides]
@@ -100,15 +100,15 @@ entries:
   - name: bromoxynil
     cas: { 1689-84-5: sandre }
     synonyms: ['3,5-dibromo-4-hydroxybenzonitrile']
-    classes: [halogenated-hydroxybenzonitriles, pesticides]
+    classes: [halogenated-hydroxybenzonitriles, pesticides, skin-sensitisers]
   - name: octanoate de bromoxynil
     cas: { 1689-99-2: sandre }
     synonyms: [bromoxynil octanoate]
-    classes: [halogenated-hydroxybenzonitriles, pesticides]
+    classes: [halogenated-hydroxybenzonitriles, pesticides, skin-sensitisers]
   - name: heptanoate de bromoxynil
     cas: { 56634-95-8: sandre }
     synonyms: [bromoxynil heptanoate]
-    classes: [halogenated-hydroxybenzonitriles, pesticides]
+    classes: [halogenated-hydroxybenzonitriles, pesticides, skin-sensitisers]
   - name: ioxynil
     cas: { 1689-83-4: sandre }
     synonyms: ['4-hydroxy-3,5-diiodobenzonitrile', Totril]
@@ -116,4 +116,4 @@ entries:
   - name: octanoate d'ioxynil
     cas: { 3861-47-0: sandre }
     synonyms: [ioxynil octanoate]
-    classes: [halogenated-hydroxybenzonitriles, pesticides]
+    classes: [halogenated-hydroxybenzonitriles, pesticides, skin-sensitisers]

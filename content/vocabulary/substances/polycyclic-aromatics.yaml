@@ -43,7 +43,7 @@ entries:
   - name: benzo[a]pyrène
     cas: { 50-32-8: clp }
     synonyms: [benzopyrène, BaP, '3,4-benzopyrène']
-    classes: [polycyclic-aromatics]
+    classes: [polycyclic-aromatics, skin-sensitisers]
   - name: benzo[e]pyrène
     cas: { 192-97-2: clp }
     classes: [polycyclic-aromatics]

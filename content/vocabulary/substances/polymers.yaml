@@ -4,6 +4,10 @@ classes:
     label: polymères, par leurs produits de pyrolyse
     links:
       RG-66: 'produits de pyrolyse du chlorure de polyvinyle (notamment dans sa soudure thermique), fréons, polyéthylène, polypropylène'
+  - id: butylphenol-resin-monomers
+    label: par les résines qui en dérivent
+    links:
+      RG-65: Résines dérivées du para-tert-butylphénol et du para-tert-butylcatéchol
 entries:
   - name: PVC
     cas: { 9002-86-2: tsca }
@@ -37,10 +41,8 @@ entries:
   - name: para-tert-butylphénol
     cas: { 98-54-4: clp }
     synonyms: [4-tert-butylphénol, PTBP]
-    classes: [skin-sensitisers]
-    links: { RG-65: Résines dérivées du para-tert-butylphénol }
+    classes: [skin-sensitisers, butylphenol-resin-monomers]
   - name: para-tert-butylcatéchol
     cas: { 98-29-3: pubchem }
     synonyms: [4-tert-butylcatéchol, 4-tert-butylpyrocatéchol]
-    classes: [skin-sensitisers]
-    links: { RG-65: Résines dérivées du para-tert-butylphénol et du para-tert-butylcatéchol }
+    classes: [skin-sensitisers, butylphenol-resin-monomers]

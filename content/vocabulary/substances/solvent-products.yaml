@@ -35,8 +35,10 @@ entries:
   - name: décapant solvanté
     synonyms: [décapant peinture]
     links:
-      RG-84: 'décapants, dissolvants ou diluants'
-      RA-48: 'de décapage, de dissolution ou de dilution'
+      RG-12: dichlorométhane
+      RG-84: décapants, dissolvants ou diluants
+      RA-21: dichlorométhane
+      RA-48: de décapage, de dissolution ou de dilution
   - name: dégraissant solvanté
     synonyms: [solvant de dégraissage, solvant de nettoyage, nettoyant freins]
     links:
