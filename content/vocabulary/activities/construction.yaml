@@ -680,7 +680,7 @@ entries:
       ]
     main:
       label: 'ascensoriste : expositions principales'
-      tables: [RG-30, RG-30bis, RG-57, RG-98, RA-39, RA-47, RA-47bis]
+      tables: [RG-30, RG-30bis, RG-57, RG-98]
   - label: serrurier
     synonyms:
       [serrurière, métallier, métallière, serrurier-métallier, serrurerie, métallerie, locksmith]
@@ -966,7 +966,7 @@ entries:
       RG-43bis: résines urée formol pour la consolidation de terrain
     main:
       label: 'ouvrier de tunnel, travaux souterrains, tunnelier, creusement de tunnel : expositions principales'
-      tables: [RG-25, RG-28, RG-29, RG-42, RG-69, RG-98, RA-5, RA-29, RA-46]
+      tables: [RG-25, RG-28, RG-29, RG-42, RG-69, RG-98]
   - label: poseur de voies
     synonyms: [agent de la voie, poseur de voies ferrées, travaux ferroviaires, track worker]
     classes:
@@ -983,7 +983,7 @@ entries:
       RG-19: construction et entretien des voies de circulation
     main:
       label: 'poseur de voies, agent de la voie : expositions principales'
-      tables: [RG-42, RG-57, RG-69, RG-79, RG-98, RA-29, RA-39, RA-46, RA-53]
+      tables: [RG-42, RG-57, RG-69, RG-79, RG-98]
   - label: ramoneur
     synonyms: [ramoneuse, ramonage, chimney sweep]
     classes: [soot-removal, furnace-gases, asbestos-maintenance, upper-limb-movements]

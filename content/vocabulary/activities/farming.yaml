@@ -948,7 +948,7 @@ entries:
       label: 'animalerie : expositions principales'
       tables: [RG-46, RG-66, RG-86, RG-87, RA-15, RA-45, RA-50, RA-52]
   - label: animalier de laboratoire
-    synonyms: [animalière de laboratoire, zootechnicien]
+    synonyms: [animalière de laboratoire, zootechnicien de laboratoire]
     classes: [animal-care, animal-allergens, rodents, disinfectants]
     links:
       RG-46: laboratoires où sont utilisés des animaux d'expérience

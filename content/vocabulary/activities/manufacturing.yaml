@@ -78,7 +78,7 @@ entries:
       RA-21: préparation, emploi, manipulation des agents nocifs
     main:
       label: 'industrie chimique, opérateur de la chimie, usine chimique, ouvrier de la chimie : expositions principales'
-      tables: [RG-4, RG-15ter, RG-30, RG-65, RG-66, RG-84, RA-19, RA-47, RA-48]
+      tables: [RG-4, RG-15ter, RG-30, RG-65, RG-66, RG-84]
   - label: chimiste
     synonyms:
       [technicien chimiste, technicienne chimiste, aide-chimiste, laboratoire de chimie, chemist]
@@ -110,7 +110,7 @@ entries:
       RG-99: raffinage de certaines coupes pétrolières
     main:
       label: 'raffinerie, pétrochimie : expositions principales'
-      tables: [RG-4, RG-30, RG-30bis, RG-36bis, RG-99, RA-19, RA-47, RA-47bis]
+      tables: [RG-4, RG-30, RG-30bis, RG-36bis, RG-99]
   - label: emplissage de bouteilles de gaz
     synonyms: [centre emplisseur, installateur GPL]
     links:
@@ -309,7 +309,7 @@ entries:
       RG-99: industrie des caoutchoucs synthétiques
     main:
       label: 'industrie du caoutchouc, caoutchoutier, fabrication de pneus : expositions principales'
-      tables: [RG-4, RG-15ter, RG-42, RG-57, RG-65, RG-95, RA-39, RA-44, RA-46]
+      tables: [RG-4, RG-15ter, RG-42, RG-57, RG-65, RG-95]
   - label: vulcanisation
     synonyms: [vulcaniseur, rechapage]
     classes:
@@ -336,7 +336,7 @@ entries:
       RG-99: industrie des caoutchoucs synthétiques
     main:
       label: 'vulcanisation, vulcaniseur, rechapage : expositions principales'
-      tables: [RG-4, RG-15ter, RG-42, RG-57, RG-65, RG-95, RA-39, RA-44, RA-46]
+      tables: [RG-4, RG-15ter, RG-42, RG-57, RG-65, RG-95]
   - label: fabrication de mousses
     synonyms: [mousseur, injection de mousse]
     classes: [polyurethane-foams, amine-hardeners]
@@ -433,7 +433,7 @@ entries:
       ]
     classes: [industrial-radiation]
   - label: radiologue industriel
-    synonyms: [radiographie industrielle, gammagraphie, contrôle non destructif]
+    synonyms: [radiographie industrielle, gammagraphie, contrôle non destructif par radiographie]
     classes: [industrial-radiation]
   - label: centrale thermique
     synonyms: [chaufferie, conducteur de chaudière, centrale électrique, power plant]
@@ -442,13 +442,13 @@ entries:
       RG-21: détartrage des chaudières
     main:
       label: 'centrale thermique, chaufferie : expositions principales'
-      tables: [RG-16bis, RG-30, RG-30bis, RG-42, RA-35bis, RA-46, RA-47, RA-47bis]
+      tables: [RG-16bis, RG-30, RG-30bis, RG-42]
   - label: gazier
     synonyms: [technicien gaz, agent de réseau de gaz]
     classes: [utility-lines, trenches, jackhammers, asbestos-maintenance, kneeling]
     main:
       label: 'gazier : expositions principales'
-      tables: [RG-30, RG-57, RG-79, RA-39, RA-47, RA-53]
+      tables: [RG-30, RG-57, RG-79]
   - label: papetier
     synonyms: [papetière, papeterie, industrie papetière, fabrication du papier, paper mill]
     classes: [asbestos-maintenance, upper-limb-movements, loads-manufacturing]

@@ -43,7 +43,7 @@ entries:
       RG-44: fumées, contenant des particules de fer
     main:
       label: 'sidérurgiste, sidérurgie, aciérie, aciériste, haut fourneau : expositions principales'
-      tables: [RG-16bis, RG-30, RG-30bis, RG-42, RG-44, RG-71, RA-46, RA-47, RA-47bis]
+      tables: [RG-16bis, RG-30, RG-30bis, RG-42, RG-44, RG-71]
   - label: fondeur
     synonyms: [fondeuse, fonderie, ouvrier de fonderie, foundry worker]
     classes:
@@ -68,7 +68,7 @@ entries:
       RG-74: moules en fonderie
     main:
       label: 'fondeur, fondeuse, ouvrier de fonderie : expositions principales'
-      tables: [RG-16bis, RG-25, RG-30, RG-42, RG-57, RG-71, RA-39, RA-46, RA-47]
+      tables: [RG-16bis, RG-25, RG-30, RG-42, RG-57, RG-71]
   - label: mouleur-noyauteur
     synonyms: [noyauteur, noyautage, mouleur au sable, décocheur, décochage]
     classes: [silica-foundry, amine-hardeners, upper-limb-movements, loads-manufacturing]
@@ -100,7 +100,7 @@ entries:
       RG-44: particules de fer ou d'oxydes de fer
     main:
       label: 'ébarbeur, ébarbeuse, ébarbage : expositions principales'
-      tables: [RG-25, RG-42, RG-69, RA-29, RA-46]
+      tables: [RG-25, RG-42, RG-69]
   - label: cokier
     synonyms: [cokerie, four à coke]
     classes: [furnace-gases, asbestos-heat-protection, asbestos-maintenance]
@@ -123,7 +123,7 @@ entries:
         ]
     main:
       label: 'usine à gaz : expositions principales'
-      tables: [RG-16bis, RA-35bis]
+      tables: [RG-16bis]
   - label: électrolyse de l'aluminium
     synonyms: [aluminerie, cuviste, brasqueur, brasquage]
     links:
@@ -175,7 +175,7 @@ entries:
       RG-75: sels de sélénium dans l'industrie métallurgique
     main:
       label: 'pyrométallurgie, affinage des métaux : expositions principales'
-      tables: [RG-1, RG-20, RG-20bis, RG-61, RA-18]
+      tables: [RG-1, RG-20, RG-20bis, RG-61]
   - label: grillage des mattes de nickel
     synonyms: [raffinage du nickel]
     links:
@@ -206,7 +206,7 @@ entries:
       RA-46: le laminage
     main:
       label: 'lamineur, laminoir : expositions principales'
-      tables: [RG-36, RG-42, RA-46]
+      tables: [RG-36, RG-42]
   - label: tréfileur
     synonyms: [tréfilerie, tréfilage, câblerie, toronnage]
     classes: [metal-forming-oil, upper-limb-movements, loads-manufacturing]
@@ -215,7 +215,7 @@ entries:
       RA-46: l'étirage, le tréfilage
     main:
       label: 'tréfileur, tréfilerie : expositions principales'
-      tables: [RG-36, RG-42, RA-46]
+      tables: [RG-36, RG-42]
   - label: forgeron
     synonyms: [forgeronne, forge, forgeage, estampeur, ferronnier, ferronnerie, blacksmith]
     classes:
@@ -717,7 +717,7 @@ entries:
       RG-36: travaux d'usinage mécanique des métaux
     main:
       label: 'construction automobile, industrie automobile : expositions principales'
-      tables: [RG-42, RG-57, RG-69, RG-98, RA-29, RA-39, RA-46, RA-57bis]
+      tables: [RG-42, RG-57, RG-69, RG-98]
   - label: construction aéronautique
     synonyms: [aéronautique, ajusteur aéronautique, monteur aéronautique]
     classes:
@@ -734,7 +734,7 @@ entries:
       ]
     main:
       label: 'construction aéronautique : expositions principales'
-      tables: [RG-10, RG-42, RG-51, RG-57, RG-69, RG-84, RA-29, RA-34, RA-39, RA-44, RA-46, RA-48]
+      tables: [RG-10, RG-42, RG-51, RG-57, RG-69, RG-84]
   - label: mécanicien aéronautique
     synonyms: [mécanicien avion, aircraft mechanic]
     classes:
@@ -749,7 +749,7 @@ entries:
       ]
     main:
       label: 'mécanicien aéronautique : expositions principales'
-      tables: [RG-36, RG-42, RG-57, RA-25, RA-39]
+      tables: [RG-36, RG-42, RG-57]
   - label: chantier naval
     synonyms: [construction navale, réparation navale, arsenal, ouvrier de chantier naval, shipyard]
     classes:
@@ -766,13 +766,13 @@ entries:
       ]
     main:
       label: 'chantier naval, construction navale, réparation navale : expositions principales'
-      tables: [RG-30, RG-30bis, RG-30ter, RG-42, RG-57, RG-69, RA-29, RA-39, RA-46]
+      tables: [RG-30, RG-30bis, RG-30ter, RG-42, RG-57, RG-69]
   - label: mécanicien de marine
     synonyms: [mécanicien naval, salle des machines]
     classes: [asbestos-shipyards, asbestos-maintenance, noise-engines, lubricants, used-engine-oil]
     main:
       label: 'mécanicien de marine : expositions principales'
-      tables: [RG-30, RG-30bis, RG-42, RA-46, RA-47, RA-47bis]
+      tables: [RG-30, RG-30bis, RG-42]
   - label: maintenance ferroviaire
     synonyms: [cheminot, cheminote, atelier ferroviaire, railway worker]
     classes:
@@ -787,7 +787,7 @@ entries:
       ]
     main:
       label: 'maintenance ferroviaire, cheminot : expositions principales'
-      tables: [RG-30, RG-30bis, RG-42, RG-57, RG-98, RA-39, RA-46, RA-47, RA-47bis, RA-57bis]
+      tables: [RG-30, RG-30bis, RG-42, RG-57, RG-98]
   - label: essayeur de moteurs
     synonyms: [banc d'essai moteur, motoriste]
     classes: [noise-engines, lubricants, petrol-handling, engine-exhaust]

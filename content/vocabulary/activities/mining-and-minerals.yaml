@@ -17,7 +17,7 @@ entries:
       ]
     main:
       label: 'mine, industrie minière : expositions principales'
-      tables: [RG-25, RG-42, RG-44, RG-79, RG-91, RG-94, RA-46, RA-53]
+      tables: [RG-25, RG-42, RG-44, RG-44bis, RG-69, RG-79, RG-91, RG-93, RG-94]
   - label: mineur
     synonyms: [mineur de fond, galibot, porion, mineworker]
     classes:
@@ -34,7 +34,7 @@ entries:
       ]
     main:
       label: 'mineur, mineur de fond, galibot, porion : expositions principales'
-      tables: [RG-25, RG-42, RG-44, RG-79, RG-91, RG-94, RA-46, RA-53]
+      tables: [RG-25, RG-42, RG-44, RG-44bis, RG-69, RG-79, RG-91, RG-93, RG-94]
   - label: mineur de charbon
     synonyms: [houillères, haveur, coal miner]
     classes:
@@ -50,7 +50,7 @@ entries:
       ]
     main:
       label: 'mineur de charbon, houillères, haveur : expositions principales'
-      tables: [RG-25, RG-42, RG-69, RG-79, RG-91, RG-93, RA-29, RA-46, RA-53]
+      tables: [RG-25, RG-42, RG-69, RG-79, RG-91, RG-93]
   - label: mine de charbon
     synonyms: [Charbonnages de France]
     classes:
@@ -66,7 +66,7 @@ entries:
       ]
     main:
       label: 'mine de charbon, Charbonnages de France : expositions principales'
-      tables: [RG-25, RG-42, RG-69, RG-79, RG-91, RG-93, RA-29, RA-46, RA-53]
+      tables: [RG-25, RG-42, RG-69, RG-79, RG-91, RG-93]
   - label: mineur de fer
     synonyms: [mine de fer]
     classes:
@@ -81,7 +81,7 @@ entries:
       ]
     main:
       label: 'mineur de fer, mine de fer : expositions principales'
-      tables: [RG-25, RG-42, RG-44, RG-44bis, RG-94, RA-46]
+      tables: [RG-25, RG-42, RG-44, RG-44bis, RG-94]
   - label: mineur de potasse
     synonyms: [mine de potasse]
     classes: [underground-mining, jackhammers, loads-mining]
@@ -212,7 +212,7 @@ entries:
       RG-75: pigments contenant du sélénium
     main:
       label: 'verrier, verrière, verrerie, industrie du verre, ouvrier verrier : expositions principales'
-      tables: [RG-25, RG-42, RG-57, RG-71, RG-71bis, RA-39]
+      tables: [RG-25, RG-42, RG-57, RG-71, RG-71bis]
   - label: souffleur de verre
     synonyms:
       [

@@ -53,7 +53,7 @@ entries:
       ]
     classes: [upper-limb-movements]
   - label: chauffeur de taxi conventionné
-    synonyms: [chauffeur de taxi, taxi conventionné, transport de malades assis]
+    synonyms: [taxi conventionné, transport de malades assis]
     links:
       RG-100: transport et d'accompagnement des malades
   - label: coursier à vélo
@@ -106,7 +106,7 @@ entries:
       RA-4: chargement, déchargement ou transport de marchandises
     main:
       label: 'docker, manutention portuaire : expositions principales'
-      tables: [RG-30, RG-57, RG-97, RG-98, RA-39, RA-57, RA-57bis]
+      tables: [RG-30, RG-57, RG-97, RG-98]
   - label: pontier
     synonyms: [pontière, pont roulant, portiqueur, conducteur de portique]
     classes: [crane-operation]

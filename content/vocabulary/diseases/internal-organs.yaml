@@ -126,10 +126,10 @@ entries:
   - label: fibrose hépatique
     synonyms: [fibrose du foie, liver fibrosis]
     links:
-      RG-45: cirrhose
+      RG-45: [Hépatite chronique active ou non, cirrhose]
       RG-52: fibrose ou dysplasie des cellules endothéliales
       RA-10: fibrose ou cirrhose hépatique
-      RA-33: cirrhose
+      RA-33: [hépatite chronique active ou non, cirrhose]
   - label: jaunisse
     synonyms: [ictère, subictère, jaundice]
     links:

@@ -23,8 +23,8 @@ entries:
         plant protection products,
       ]
     classes: [pesticides]
-  - name: produits phytosanitaires sensibilisants
-    synonyms: [pesticides sensibilisants]
+  - name: pesticides sensibilisants
+    synonyms: [produits phytosanitaires sensibilisants]
     classes: [skin-sensitisers, respiratory-sensitisers]
     links:
       RG-65: [Insecticides organochlorés, Dithiocarbamates]
