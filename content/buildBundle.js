@@ -16,6 +16,11 @@ function findEquivalentTableIds(equivalents, tableId) {
   return [...(equivalents[tableId] ?? []), ...reverseIds].sort(compareTableIds);
 }
 
+function findCaveat(caveats, tableId) {
+  const caveat = caveats.find(({ tables }) => tables.includes(tableId));
+  return caveat && { text: caveat.text, translations: { en: { text: caveat.english } } };
+}
+
 /** Builds and validates the content bundle from the official text and the data files. */
 export function buildBundle() {
   const release = readDataFile('release.yaml');
@@ -36,7 +41,7 @@ export function buildBundle() {
       status: 'in_force',
       replacedById: null,
       repealedOn: null,
-      caveat: caveats[table.id],
+      caveat: findCaveat(caveats, table.id),
       equivalentTableIds: findEquivalentTableIds(equivalents, table.id),
     })),
     repealedTables: history.repealedTables,

@@ -59,13 +59,17 @@ export function buildSubstances() {
   );
 }
 
-/** Creates the term of the tables devoted to `entry`, with the entry's label as its synonym. */
+/**
+ * Creates the term of the main tables of `entry`. Its synonym is the entry's label, and its label lists
+ * the entry's synonyms: whichever the user types, these tables score in a second field.
+ */
 function createMainTerm(entry, links) {
-  const { label, tables } = entry.main;
+  const { tables } = entry.main;
+  const label = `${entry.main.label} (${[entry.label, ...entry.synonyms].join(', ')})`;
   const unlinkedId = tables.find((tableId) => !links.some((link) => link.tableId === tableId));
   if (unlinkedId) throw new Error(`Entry "${entry.label}" has no link to main table ${unlinkedId}`);
   const mainLinks = links.filter((link) => tables.includes(link.tableId));
-  return { ...createRecord(label, [entry.label], mainLinks), label };
+  return { ...createRecord(`${entry.label} main`, [entry.label], mainLinks), label };
 }
 
 /** Builds the disease terms or the activities from the files of vocabulary/`directoryName`. */

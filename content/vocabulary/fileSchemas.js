@@ -35,7 +35,12 @@ export const termFileSchema = z.strictObject({
       z.strictObject({
         ...entryFields,
         label: text,
-        main: z.strictObject({ label: text, tables: z.array(text).min(1) }).optional(),
+        main: z
+          .strictObject({
+            label: text.default('expositions principales'),
+            tables: z.array(text).min(1),
+          })
+          .optional(),
       }),
     )
     .default([]),

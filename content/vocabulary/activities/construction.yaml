@@ -20,8 +20,19 @@ entries:
         lead-paint,
       ]
     main:
-      label: 'BTP, ouvrier du BTP, bâtiment et travaux publics : expositions principales'
-      tables: [RG-8, RG-30, RG-42, RG-57, RG-79, RG-98, RA-14, RA-39, RA-46, RA-47, RA-53, RA-57bis]
+      tables:
+        - RG-8
+        - RG-30
+        - RG-42
+        - RG-57
+        - RG-79
+        - RG-98
+        - RA-14
+        - RA-39
+        - RA-46
+        - RA-47
+        - RA-53
+        - RA-57bis
   - label: bâtiment
     synonyms: [ouvrier du bâtiment, ouvrière du bâtiment, construction worker]
     classes:
@@ -41,8 +52,19 @@ entries:
         lead-paint,
       ]
     main:
-      label: 'bâtiment, ouvrier du bâtiment, ouvrière du bâtiment : expositions principales'
-      tables: [RG-8, RG-30, RG-42, RG-57, RG-79, RG-98, RA-14, RA-39, RA-46, RA-47, RA-53, RA-57bis]
+      tables:
+        - RG-8
+        - RG-30
+        - RG-42
+        - RG-57
+        - RG-79
+        - RG-98
+        - RA-14
+        - RA-39
+        - RA-46
+        - RA-47
+        - RA-53
+        - RA-57bis
   - label: chantier
     synonyms: [ouvrier de chantier]
     classes:
@@ -62,8 +84,19 @@ entries:
         lead-paint,
       ]
     main:
-      label: 'chantier, ouvrier de chantier : expositions principales'
-      tables: [RG-8, RG-30, RG-42, RG-57, RG-79, RG-98, RA-14, RA-39, RA-46, RA-47, RA-53, RA-57bis]
+      tables:
+        - RG-8
+        - RG-30
+        - RG-42
+        - RG-57
+        - RG-79
+        - RG-98
+        - RA-14
+        - RA-39
+        - RA-46
+        - RA-47
+        - RA-53
+        - RA-57bis
   - label: travaux publics
     synonyms: [TP, génie civil, VRD, civil engineering]
     classes:
@@ -82,8 +115,18 @@ entries:
         cement-public-works,
       ]
     main:
-      label: 'travaux publics, TP, génie civil, VRD : expositions principales'
-      tables: [RG-25, RG-42, RG-57, RG-69, RG-97, RG-98, RA-22, RA-29, RA-39, RA-46, RA-57]
+      tables:
+        - RG-25
+        - RG-42
+        - RG-57
+        - RG-69
+        - RG-97
+        - RG-98
+        - RA-22
+        - RA-29
+        - RA-39
+        - RA-46
+        - RA-57
   - label: ouvrier des travaux publics
     synonyms: [ouvrier TP, ouvrier VRD]
     classes:
@@ -102,8 +145,18 @@ entries:
         cement-public-works,
       ]
     main:
-      label: 'ouvrier des travaux publics, ouvrier TP, ouvrier VRD : expositions principales'
-      tables: [RG-25, RG-42, RG-57, RG-69, RG-97, RG-98, RA-22, RA-29, RA-39, RA-46, RA-57]
+      tables:
+        - RG-25
+        - RG-42
+        - RG-57
+        - RG-69
+        - RG-97
+        - RG-98
+        - RA-22
+        - RA-29
+        - RA-39
+        - RA-46
+        - RA-57
   - label: gros œuvre
     synonyms: [ouvrier du gros œuvre]
     classes:
@@ -119,8 +172,19 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'gros œuvre, ouvrier du gros œuvre : expositions principales'
-      tables: [RG-8, RG-25, RG-42, RG-57, RG-79, RG-98, RA-14, RA-22, RA-39, RA-46, RA-53, RA-57bis]
+      tables:
+        - RG-8
+        - RG-25
+        - RG-42
+        - RG-57
+        - RG-79
+        - RG-98
+        - RA-14
+        - RA-22
+        - RA-39
+        - RA-46
+        - RA-53
+        - RA-57bis
   - label: second œuvre
     synonyms: [rénovation, ouvrier du second œuvre]
     classes:
@@ -137,8 +201,17 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'second œuvre, rénovation, ouvrier du second œuvre : expositions principales'
-      tables: [RG-30, RG-57, RG-69, RG-79, RG-98, RA-29, RA-39, RA-47, RA-53, RA-57bis]
+      tables:
+        - RG-30
+        - RG-57
+        - RG-69
+        - RG-79
+        - RG-98
+        - RA-29
+        - RA-39
+        - RA-47
+        - RA-53
+        - RA-57bis
   - label: maçon
     synonyms: [maçonne, maçonnerie, aide-maçon, briqueteur, mason, bricklayer]
     classes:
@@ -154,8 +227,19 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'maçon, maçonne, maçonnerie, aide-maçon, briqueteur : expositions principales'
-      tables: [RG-8, RG-25, RG-57, RG-69, RG-79, RG-98, RA-14, RA-22, RA-29, RA-39, RA-53, RA-57bis]
+      tables:
+        - RG-8
+        - RG-25
+        - RG-57
+        - RG-69
+        - RG-79
+        - RG-98
+        - RA-14
+        - RA-22
+        - RA-29
+        - RA-39
+        - RA-53
+        - RA-57bis
   - label: manœuvre
     synonyms: [manœuvre de chantier, manœuvre du bâtiment, aide de chantier, labourer]
     classes:
@@ -171,16 +255,29 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'manœuvre, manœuvre de chantier, manœuvre du bâtiment, aide de chantier : expositions principales'
-      tables: [RG-8, RG-57, RG-69, RG-79, RG-98, RA-14, RA-29, RA-39, RA-53, RA-57bis]
+      tables:
+        - RG-8
+        - RG-57
+        - RG-69
+        - RG-79
+        - RG-98
+        - RA-14
+        - RA-29
+        - RA-39
+        - RA-53
+        - RA-57bis
   - label: chef de chantier
     synonyms: [cheffe de chantier, chef d'équipe du bâtiment, site foreman]
     classes: [cement-on-site, silica-construction, asbestos-maintenance, construction-sites]
     links:
       RG-42: utilisation d'engins de chantier
     main:
-      label: 'chef de chantier, cheffe de chantier : expositions principales'
-      tables: [RG-25, RG-30, RG-42, RA-22, RA-47]
+      tables:
+        - RG-25
+        - RG-30
+        - RG-42
+        - RA-22
+        - RA-47
   - label: coffreur
     synonyms:
       [coffreuse, bancheur, coffreur-bancheur, coffreur-boiseur, coffrage, décoffrage, formworker]
@@ -198,8 +295,19 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'coffreur, coffreuse, bancheur : expositions principales'
-      tables: [RG-8, RG-36, RG-57, RG-69, RG-79, RG-98, RA-14, RA-25, RA-29, RA-39, RA-53, RA-57bis]
+      tables:
+        - RG-8
+        - RG-36
+        - RG-57
+        - RG-69
+        - RG-79
+        - RG-98
+        - RA-14
+        - RA-25
+        - RA-29
+        - RA-39
+        - RA-53
+        - RA-57bis
   - label: ferrailleur du bâtiment
     synonyms: [ferrailleuse, ferraillage, armaturier, poseur d'armatures, steel fixer]
     classes:
@@ -212,8 +320,13 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'ferrailleur du bâtiment, ferrailleuse : expositions principales'
-      tables: [RG-57, RG-79, RG-98, RA-39, RA-53, RA-57bis]
+      tables:
+        - RG-57
+        - RG-79
+        - RG-98
+        - RA-39
+        - RA-53
+        - RA-57bis
   - label: chapiste
     synonyms: [dallagiste, applicateur de chape, coulage de chape, dallage, ragréage, screed layer]
     classes:
@@ -226,8 +339,15 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'chapiste, dallagiste : expositions principales'
-      tables: [RG-8, RG-57, RG-79, RG-98, RA-14, RA-39, RA-53, RA-57bis]
+      tables:
+        - RG-8
+        - RG-57
+        - RG-79
+        - RG-98
+        - RA-14
+        - RA-39
+        - RA-53
+        - RA-57bis
   - label: cimentier
     synonyms: [cimentière, bétonneur, bétonnage, coulage du béton, bétonnière, concrete worker]
     classes:
@@ -241,8 +361,13 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'cimentier, cimentière : expositions principales'
-      tables: [RG-8, RG-57, RG-98, RA-14, RA-39, RA-57bis]
+      tables:
+        - RG-8
+        - RG-57
+        - RG-98
+        - RA-14
+        - RA-39
+        - RA-57bis
   - label: carreleur
     synonyms: [carreleuse, carrelage, pose de carrelage, mosaïste, tiler]
     classes:
@@ -258,8 +383,17 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'carreleur, carreleuse, pose de carrelage, mosaïste : expositions principales'
-      tables: [RG-8, RG-25, RG-57, RG-79, RG-98, RA-14, RA-22, RA-39, RA-53, RA-57bis]
+      tables:
+        - RG-8
+        - RG-25
+        - RG-57
+        - RG-79
+        - RG-98
+        - RA-14
+        - RA-22
+        - RA-39
+        - RA-53
+        - RA-57bis
   - label: solier
     synonyms: [solière, moquettiste, floor layer]
     classes:
@@ -274,8 +408,17 @@ entries:
         cement-on-site,
       ]
     main:
-      label: 'solier, solière, moquettiste : expositions principales'
-      tables: [RG-30, RG-57, RG-79, RG-84, RG-98, RA-39, RA-47, RA-48, RA-53, RA-57bis]
+      tables:
+        - RG-30
+        - RG-57
+        - RG-79
+        - RG-84
+        - RG-98
+        - RA-39
+        - RA-47
+        - RA-48
+        - RA-53
+        - RA-57bis
   - label: poseur de sols
     synonyms: [poseur de revêtements de sol]
     classes:
@@ -290,8 +433,17 @@ entries:
         cement-on-site,
       ]
     main:
-      label: 'poseur de sols, poseur de revêtements de sol : expositions principales'
-      tables: [RG-30, RG-57, RG-79, RG-84, RG-98, RA-39, RA-47, RA-48, RA-53, RA-57bis]
+      tables:
+        - RG-30
+        - RG-57
+        - RG-79
+        - RG-84
+        - RG-98
+        - RA-39
+        - RA-47
+        - RA-48
+        - RA-53
+        - RA-57bis
   - label: parqueteur
     synonyms:
       [parqueteuse, poseur de parquet, ponçage de parquet, vitrificateur, vitrification de parquet]
@@ -309,8 +461,15 @@ entries:
       RG-43: emploi et manipulation de l'aldéhyde formique
       RG-43bis: vernissage de parquets
     main:
-      label: 'parqueteur, parqueteuse : expositions principales'
-      tables: [RG-47, RG-57, RG-79, RG-98, RA-36, RA-39, RA-53, RA-57bis]
+      tables:
+        - RG-47
+        - RG-57
+        - RG-79
+        - RG-98
+        - RA-36
+        - RA-39
+        - RA-53
+        - RA-57bis
   - label: plâtrier
     synonyms: [plâtrière, plâtrerie, staffeur, stucateur, plasterer]
     classes:
@@ -325,8 +484,15 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'plâtrier, plâtrière : expositions principales'
-      tables: [RG-30, RG-57, RG-79, RG-98, RA-39, RA-47, RA-53, RA-57bis]
+      tables:
+        - RG-30
+        - RG-57
+        - RG-79
+        - RG-98
+        - RA-39
+        - RA-47
+        - RA-53
+        - RA-57bis
   - label: plaquiste
     synonyms:
       [
@@ -349,8 +515,17 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'plaquiste, plâtrier-plaquiste : expositions principales'
-      tables: [RG-30, RG-57, RG-69, RG-79, RG-98, RA-29, RA-39, RA-47, RA-53, RA-57bis]
+      tables:
+        - RG-30
+        - RG-57
+        - RG-69
+        - RG-79
+        - RG-98
+        - RA-29
+        - RA-39
+        - RA-47
+        - RA-53
+        - RA-57bis
   - label: peintre
     synonyms: [peintre en bâtiment, travaux de peinture, painter]
     classes:
@@ -371,8 +546,19 @@ entries:
     links:
       RG-15ter: travaux exposant aux amines aromatiques visées
     main:
-      label: 'peintre, peintre en bâtiment, travaux de peinture : expositions principales'
-      tables: [RG-1, RG-57, RG-62, RG-65, RG-84, RG-98, RA-18, RA-39, RA-43, RA-44, RA-48, RA-57bis]
+      tables:
+        - RG-1
+        - RG-57
+        - RG-62
+        - RG-65
+        - RG-84
+        - RG-98
+        - RA-18
+        - RA-39
+        - RA-43
+        - RA-44
+        - RA-48
+        - RA-57bis
   - label: peintre décorateur
     synonyms: [peintre décoratrice]
     classes:
@@ -391,8 +577,19 @@ entries:
         loads-construction,
       ]
     main:
-      label: 'peintre décorateur, peintre décoratrice : expositions principales'
-      tables: [RG-1, RG-57, RG-62, RG-65, RG-84, RG-98, RA-18, RA-39, RA-43, RA-44, RA-48, RA-57bis]
+      tables:
+        - RG-1
+        - RG-57
+        - RG-62
+        - RG-65
+        - RG-84
+        - RG-98
+        - RA-18
+        - RA-39
+        - RA-43
+        - RA-44
+        - RA-48
+        - RA-57bis
   - label: façadier
     synonyms: [façadière, ravaleur, ravalement de façade, enduiseur, crépisseur]
     classes:
@@ -407,8 +604,15 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'façadier, façadière, ravaleur : expositions principales'
-      tables: [RG-8, RG-25, RG-57, RG-98, RA-14, RA-22, RA-39, RA-57bis]
+      tables:
+        - RG-8
+        - RG-25
+        - RG-57
+        - RG-98
+        - RA-14
+        - RA-22
+        - RA-39
+        - RA-57bis
   - label: couvreur
     synonyms: [couvreuse, zingueur, toiture, roofer]
     classes:
@@ -426,9 +630,19 @@ entries:
     links:
       RG-16: revêtement de toitures ou terrasses
     main:
-      label: 'couvreur, couvreuse, zingueur, toiture : expositions principales'
       tables:
-        [RG-1, RG-30, RG-30bis, RG-57, RG-79, RG-98, RA-18, RA-39, RA-47, RA-47bis, RA-53, RA-57bis]
+        - RG-1
+        - RG-30
+        - RG-30bis
+        - RG-57
+        - RG-79
+        - RG-98
+        - RA-18
+        - RA-39
+        - RA-47
+        - RA-47bis
+        - RA-53
+        - RA-57bis
   - label: étancheur
     synonyms: [étancheuse, étanchéiste, étanchéité, asphalteur, waterproofer]
     classes:
@@ -449,8 +663,17 @@ entries:
           'manipulation des goudrons, huiles et brais de houille',
         ]
     main:
-      label: 'étancheur, étancheuse, étanchéiste, étanchéité, asphalteur : expositions principales'
-      tables: [RG-16, RG-16bis, RG-57, RG-79, RG-98, RA-35, RA-35bis, RA-39, RA-53, RA-57bis]
+      tables:
+        - RG-16
+        - RG-16bis
+        - RG-57
+        - RG-79
+        - RG-98
+        - RA-35
+        - RA-35bis
+        - RA-39
+        - RA-53
+        - RA-57bis
   - label: bardeur
     synonyms: [bardeuse, bardage, poseur de bardage]
     classes:
@@ -463,8 +686,13 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'bardeur, bardeuse : expositions principales'
-      tables: [RG-42, RG-57, RG-98, RA-39, RA-46, RA-57bis]
+      tables:
+        - RG-42
+        - RG-57
+        - RG-98
+        - RA-39
+        - RA-46
+        - RA-57bis
   - label: charpentier
     synonyms: [charpentière, charpenterie, carpenter]
     classes:
@@ -481,9 +709,19 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'charpentier, charpentière, charpenterie : expositions principales'
       tables:
-        [RG-42, RG-47, RG-57, RG-69, RG-79, RG-98, RA-29, RA-36, RA-39, RA-46, RA-53, RA-57bis]
+        - RG-42
+        - RG-47
+        - RG-57
+        - RG-69
+        - RG-79
+        - RG-98
+        - RA-29
+        - RA-36
+        - RA-39
+        - RA-46
+        - RA-53
+        - RA-57bis
   - label: charpentier métallique
     synonyms:
       [
@@ -504,8 +742,15 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'charpentier métallique, monteur en charpente métallique, construction métallique, monteur de structures métalliques : expositions principales'
-      tables: [RG-42, RG-57, RG-69, RG-98, RA-29, RA-39, RA-46, RA-57bis]
+      tables:
+        - RG-42
+        - RG-57
+        - RG-69
+        - RG-98
+        - RA-29
+        - RA-39
+        - RA-46
+        - RA-57bis
   - label: plombier
     synonyms: [plombière, plomberie, installateur sanitaire, plumber]
     classes:
@@ -524,9 +769,19 @@ entries:
       RG-19: pose de canalisation d'eau ou d'égout
       RA-5: pose de canalisation d'eau ou d'égout
     main:
-      label: 'plombier, plombière, plomberie, installateur sanitaire : expositions principales'
       tables:
-        [RG-1, RG-30, RG-30bis, RG-57, RG-79, RG-98, RA-18, RA-39, RA-47, RA-47bis, RA-53, RA-57bis]
+        - RG-1
+        - RG-30
+        - RG-30bis
+        - RG-57
+        - RG-79
+        - RG-98
+        - RA-18
+        - RA-39
+        - RA-47
+        - RA-47bis
+        - RA-53
+        - RA-57bis
   - label: chauffagiste
     synonyms: [installateur thermique, heating engineer]
     classes:
@@ -542,22 +797,19 @@ entries:
         hammer-drills,
       ]
     main:
-      label: 'chauffagiste, installateur thermique : expositions principales'
       tables:
-        [
-          RG-30,
-          RG-30bis,
-          RG-57,
-          RG-64,
-          RG-79,
-          RG-98,
-          RA-39,
-          RA-40,
-          RA-47,
-          RA-47bis,
-          RA-53,
-          RA-57bis,
-        ]
+        - RG-30
+        - RG-30bis
+        - RG-57
+        - RG-64
+        - RG-79
+        - RG-98
+        - RA-39
+        - RA-40
+        - RA-47
+        - RA-47bis
+        - RA-53
+        - RA-57bis
   - label: entretien de chaudières
     synonyms: [dépanneur de chaudières, technicien de chauffage]
     classes:
@@ -573,22 +825,19 @@ entries:
         hammer-drills,
       ]
     main:
-      label: 'entretien de chaudières, dépanneur de chaudières, technicien de chauffage : expositions principales'
       tables:
-        [
-          RG-30,
-          RG-30bis,
-          RG-57,
-          RG-64,
-          RG-79,
-          RG-98,
-          RA-39,
-          RA-40,
-          RA-47,
-          RA-47bis,
-          RA-53,
-          RA-57bis,
-        ]
+        - RG-30
+        - RG-30bis
+        - RG-57
+        - RG-64
+        - RG-79
+        - RG-98
+        - RA-39
+        - RA-40
+        - RA-47
+        - RA-47bis
+        - RA-53
+        - RA-57bis
   - label: frigoriste
     synonyms: [climaticien, technicien du froid, technicien CVC, refrigeration technician]
     classes:
@@ -606,8 +855,17 @@ entries:
       RG-66: fréons
       RA-21: trichlorofluorométhane
     main:
-      label: 'frigoriste, climaticien, technicien du froid, technicien CVC : expositions principales'
-      tables: [RG-27, RG-30, RG-57, RG-61, RG-66, RG-98, RA-39, RA-42, RA-47, RA-57bis]
+      tables:
+        - RG-27
+        - RG-30
+        - RG-57
+        - RG-61
+        - RG-66
+        - RG-98
+        - RA-39
+        - RA-42
+        - RA-47
+        - RA-57bis
   - label: électricien
     synonyms:
       [électricienne, électricien du bâtiment, électricité, installateur électrique, electrician]
@@ -623,36 +881,41 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'électricien, électricienne : expositions principales'
       tables:
-        [
-          RG-30,
-          RG-30bis,
-          RG-57,
-          RG-69,
-          RG-79,
-          RG-98,
-          RA-29,
-          RA-39,
-          RA-47,
-          RA-47bis,
-          RA-53,
-          RA-57bis,
-        ]
+        - RG-30
+        - RG-30bis
+        - RG-57
+        - RG-69
+        - RG-79
+        - RG-98
+        - RA-29
+        - RA-39
+        - RA-47
+        - RA-47bis
+        - RA-53
+        - RA-57bis
   - label: électricien industriel
     synonyms: [électrotechnicien, électrotechnicienne, électricien de maintenance]
     classes: [upper-limb-movements, kneeling, asbestos-maintenance, chlorinated-degreasing]
     links:
       RG-9: l'entretien des transformateurs et des condensateurs
     main:
-      label: 'électricien industriel, électrotechnicien : expositions principales'
-      tables: [RG-30, RG-30bis, RG-57, RA-39, RA-47, RA-47bis]
+      tables:
+        - RG-30
+        - RG-30bis
+        - RG-57
+        - RA-39
+        - RA-47
+        - RA-47bis
   - label: monteur de réseaux électriques
     synonyms: [lignard, monteur de lignes, ligneur, lineworker]
     classes: [upper-limb-movements, climbing, utility-lines, loads-public-works, coal-tar]
     main:
-      label: 'monteur de réseaux électriques, lignard : expositions principales'
-      tables: [RG-19, RG-57, RG-98, RA-39]
+      tables:
+        - RG-19
+        - RG-57
+        - RG-98
+        - RA-39
   - label: technicien télécom
     synonyms:
       [
@@ -665,8 +928,13 @@ entries:
     classes:
       [upper-limb-movements, kneeling, climbing, utility-lines, asbestos-maintenance, hammer-drills]
     main:
-      label: 'technicien télécom, technicienne télécom : expositions principales'
-      tables: [RG-30, RG-57, RG-79, RA-39, RA-47, RA-53]
+      tables:
+        - RG-30
+        - RG-57
+        - RG-79
+        - RA-39
+        - RA-47
+        - RA-53
   - label: ascensoriste
     synonyms: [technicien d'ascenseurs, lift engineer]
     classes:
@@ -679,8 +947,11 @@ entries:
         loads-industrial-sites,
       ]
     main:
-      label: 'ascensoriste : expositions principales'
-      tables: [RG-30, RG-30bis, RG-57, RG-98]
+      tables:
+        - RG-30
+        - RG-30bis
+        - RG-57
+        - RG-98
   - label: serrurier
     synonyms:
       [serrurière, métallier, métallière, serrurier-métallier, serrurerie, métallerie, locksmith]
@@ -695,14 +966,25 @@ entries:
         asbestos-maintenance,
       ]
     main:
-      label: 'serrurier, serrurière, métallier : expositions principales'
-      tables: [RG-42, RG-44, RG-57, RG-69, RG-98, RA-29, RA-39, RA-46, RA-57bis]
+      tables:
+        - RG-42
+        - RG-44
+        - RG-57
+        - RG-69
+        - RG-98
+        - RA-29
+        - RA-39
+        - RA-46
+        - RA-57bis
   - label: vitrier
     synonyms: [vitrière, miroitier, miroiterie, poseur de vitrages, glazier]
     classes: [upper-limb-movements, loads-construction, lead-paint]
     main:
-      label: 'vitrier, vitrière, miroitier : expositions principales'
-      tables: [RG-57, RG-98, RA-39, RA-57bis]
+      tables:
+        - RG-57
+        - RG-98
+        - RA-39
+        - RA-57bis
   - label: poseur de menuiseries
     synonyms:
       [poseur de fenêtres, poseur de fermetures, storiste, poseur de vérandas, window fitter]
@@ -717,45 +999,75 @@ entries:
         wood-dust,
       ]
     main:
-      label: 'poseur de menuiseries, poseur de fenêtres, poseur de fermetures, storiste, poseur de vérandas : expositions principales'
-      tables: [RG-57, RG-69, RG-79, RG-98, RA-29, RA-39, RA-53, RA-57bis]
+      tables:
+        - RG-57
+        - RG-69
+        - RG-79
+        - RG-98
+        - RA-29
+        - RA-39
+        - RA-53
+        - RA-57bis
   - label: cuisiniste
     synonyms: [poseur de cuisines, monteur de meubles, kitchen fitter]
     classes: [upper-limb-movements, kneeling, loads-delivery, wood-dust, sanders]
     main:
-      label: 'cuisiniste, poseur de cuisines : expositions principales'
-      tables: [RG-57, RG-79, RG-98, RA-39, RA-53, RA-57bis]
+      tables:
+        - RG-57
+        - RG-79
+        - RG-98
+        - RA-39
+        - RA-53
+        - RA-57bis
   - label: échafaudeur
     synonyms: [monteur d'échafaudages, échafaudage, scaffolder]
     classes: [upper-limb-movements, climbing, hammering, construction-sites, loads-industrial-sites]
     main:
-      label: 'échafaudeur : expositions principales'
-      tables: [RG-57, RG-98, RA-39]
+      tables:
+        - RG-57
+        - RG-98
+        - RA-39
   - label: cordiste
     synonyms: [travaux sur cordes, rope access technician]
     classes: [upper-limb-movements, hammer-drills, silica-construction]
     main:
-      label: 'cordiste : expositions principales'
-      tables: [RG-57, RA-39]
+      tables:
+        - RG-57
+        - RA-39
   - label: calorifugeur
     synonyms: [calorifugeuse, calorifugeage, isolation industrielle, floqueur, flocage, lagger]
     classes: [asbestos-insulation, polyurethane-foams, upper-limb-movements, kneeling]
     main:
-      label: 'calorifugeur, calorifugeuse, calorifugeage : expositions principales'
-      tables: [RG-30, RG-30bis, RG-30ter, RA-47, RA-47bis, RA-47ter]
+      tables:
+        - RG-30
+        - RG-30bis
+        - RG-30ter
+        - RA-47
+        - RA-47bis
+        - RA-47ter
   - label: poseur d'isolation
     synonyms: [isolation thermique, isolateur, projeteur de mousse, insulation installer]
     classes:
       [asbestos-insulation, polyurethane-foams, upper-limb-movements, kneeling, loads-construction]
     main:
-      label: "poseur d'isolation, isolation thermique : expositions principales"
-      tables: [RG-30, RG-57, RG-62, RA-39, RA-43, RA-47]
+      tables:
+        - RG-30
+        - RG-57
+        - RG-62
+        - RA-39
+        - RA-43
+        - RA-47
   - label: désamianteur
     synonyms: [désamianteuse, opérateur de désamiantage]
     classes: [asbestos-removal, upper-limb-movements, loads-industrial-sites]
     main:
-      label: 'désamianteur, désamianteuse : expositions principales'
-      tables: [RG-30, RG-30bis, RG-30ter, RA-47, RA-47bis, RA-47ter]
+      tables:
+        - RG-30
+        - RG-30bis
+        - RG-30ter
+        - RA-47
+        - RA-47bis
+        - RA-47ter
   - label: démolisseur
     synonyms:
       [démolition, déconstruction, ouvrier de démolition, curage de bâtiment, demolition worker]
@@ -772,9 +1084,19 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'démolisseur, déconstruction, ouvrier de démolition, curage de bâtiment : expositions principales'
       tables:
-        [RG-25, RG-30, RG-42, RG-57, RG-69, RG-98, RA-22, RA-29, RA-39, RA-46, RA-47, RA-57bis]
+        - RG-25
+        - RG-30
+        - RG-42
+        - RG-57
+        - RG-69
+        - RG-98
+        - RA-22
+        - RA-29
+        - RA-39
+        - RA-46
+        - RA-47
+        - RA-57bis
   - label: diagnostiqueur immobilier
     synonyms: [diagnostiqueuse immobilière]
     links:
@@ -794,8 +1116,16 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'terrassier, terrassement : expositions principales'
-      tables: [RG-42, RG-57, RG-69, RG-97, RG-98, RA-29, RA-39, RA-46, RA-57]
+      tables:
+        - RG-42
+        - RG-57
+        - RG-69
+        - RG-97
+        - RG-98
+        - RA-29
+        - RA-39
+        - RA-46
+        - RA-57
   - label: conducteur d'engins
     synonyms:
       [
@@ -809,14 +1139,17 @@ entries:
       ]
     classes: [earthmoving-machines, silica-construction, repeated-gripping]
     main:
-      label: "conducteur d'engins, conductrice d'engins : expositions principales"
-      tables: [RG-42, RG-97, RA-46, RA-57]
+      tables:
+        - RG-42
+        - RG-97
+        - RA-46
+        - RA-57
   - label: grutier
     synonyms: [grutière, conducteur de grue, grue, crane operator]
     classes: [crane-operation, hand-movements]
     main:
-      label: 'grutier : expositions principales'
-      tables: [RG-97]
+      tables:
+        - RG-97
   - label: canalisateur
     synonyms: [canalisatrice, poseur de canalisations, pose de canalisations, pipelayer]
     classes:
@@ -847,8 +1180,18 @@ entries:
           'les tranchées, les tunnels, les galeries, les souterrains',
         ]
     main:
-      label: 'canalisateur, canalisatrice, poseur de canalisations, pose de canalisations : expositions principales'
-      tables: [RG-19, RG-30, RG-57, RG-69, RG-79, RG-98, RA-5, RA-29, RA-39, RA-47, RA-53]
+      tables:
+        - RG-19
+        - RG-30
+        - RG-57
+        - RG-69
+        - RG-79
+        - RG-98
+        - RA-5
+        - RA-29
+        - RA-39
+        - RA-47
+        - RA-53
   - label: travaux routiers
     synonyms: [ouvrier routier, constructeur de routes, road worker]
     classes:
@@ -864,8 +1207,18 @@ entries:
     links:
       RG-19: construction et entretien des voies de circulation
     main:
-      label: 'travaux routiers, ouvrier routier, constructeur de routes : expositions principales'
-      tables: [RG-16, RG-16bis, RG-42, RG-57, RG-97, RG-98, RA-35, RA-35bis, RA-39, RA-46, RA-57]
+      tables:
+        - RG-16
+        - RG-16bis
+        - RG-42
+        - RG-57
+        - RG-97
+        - RG-98
+        - RA-35
+        - RA-35bis
+        - RA-39
+        - RA-46
+        - RA-57
   - label: applicateur d'enrobés
     synonyms: [tireur au râteau, goudronneur, goudronnage]
     classes:
@@ -881,8 +1234,18 @@ entries:
     links:
       RG-19: construction et entretien des voies de circulation
     main:
-      label: "applicateur d'enrobés, tireur au râteau, goudronneur, goudronnage : expositions principales"
-      tables: [RG-16, RG-16bis, RG-42, RG-57, RG-97, RG-98, RA-35, RA-35bis, RA-39, RA-46, RA-57]
+      tables:
+        - RG-16
+        - RG-16bis
+        - RG-42
+        - RG-57
+        - RG-97
+        - RG-98
+        - RA-35
+        - RA-35bis
+        - RA-39
+        - RA-46
+        - RA-57
   - label: cantonnier
     synonyms: [cantonnière, agent de voirie, agent des routes]
     classes:
@@ -900,8 +1263,18 @@ entries:
       RA-5: curage des fossés
       RA-5bis: toute zone présentant un couvert végétal
     main:
-      label: 'cantonnier, cantonnière, agent de voirie : expositions principales'
-      tables: [RG-19, RG-42, RG-57, RG-69, RG-97, RG-98, RA-5, RA-29, RA-39, RA-46, RA-57]
+      tables:
+        - RG-19
+        - RG-42
+        - RG-57
+        - RG-69
+        - RG-97
+        - RG-98
+        - RA-5
+        - RA-29
+        - RA-39
+        - RA-46
+        - RA-57
   - label: paveur
     synonyms: [paveuse, pavage, poseur de bordures, dalleur]
     classes:
@@ -916,8 +1289,14 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'paveur, paveuse : expositions principales'
-      tables: [RG-25, RG-57, RG-79, RG-98, RA-22, RA-39, RA-53]
+      tables:
+        - RG-25
+        - RG-57
+        - RG-79
+        - RG-98
+        - RA-22
+        - RA-39
+        - RA-53
   - label: foreur
     synonyms: [foreuse, forage, sondeur, puisatier, driller]
     classes:
@@ -931,8 +1310,13 @@ entries:
         construction-sites,
       ]
     main:
-      label: 'foreur, foreuse, forage : expositions principales'
-      tables: [RG-25, RG-42, RG-69, RG-98, RA-29, RA-46]
+      tables:
+        - RG-25
+        - RG-42
+        - RG-69
+        - RG-98
+        - RA-29
+        - RA-46
   - label: scieur-carotteur
     synonyms: [carottage, sciage du béton, rainurage, ponçage du béton]
     classes:
@@ -945,8 +1329,12 @@ entries:
         loads-industrial-sites,
       ]
     main:
-      label: 'scieur-carotteur, carottage : expositions principales'
-      tables: [RG-25, RG-42, RG-69, RA-22, RA-29]
+      tables:
+        - RG-25
+        - RG-42
+        - RG-69
+        - RA-22
+        - RA-29
   - label: ouvrier de tunnel
     synonyms: [travaux souterrains, tunnelier, creusement de tunnel, tunnel worker]
     classes:
@@ -965,8 +1353,13 @@ entries:
       RG-29: interventions en milieu hyperbare
       RG-43bis: résines urée formol pour la consolidation de terrain
     main:
-      label: 'ouvrier de tunnel, travaux souterrains, tunnelier, creusement de tunnel : expositions principales'
-      tables: [RG-25, RG-28, RG-29, RG-42, RG-69, RG-98]
+      tables:
+        - RG-25
+        - RG-28
+        - RG-29
+        - RG-42
+        - RG-69
+        - RG-98
   - label: poseur de voies
     synonyms: [agent de la voie, poseur de voies ferrées, travaux ferroviaires, track worker]
     classes:
@@ -982,14 +1375,24 @@ entries:
     links:
       RG-19: construction et entretien des voies de circulation
     main:
-      label: 'poseur de voies, agent de la voie : expositions principales'
-      tables: [RG-42, RG-57, RG-69, RG-79, RG-98]
+      tables:
+        - RG-42
+        - RG-57
+        - RG-69
+        - RG-79
+        - RG-98
   - label: ramoneur
     synonyms: [ramoneuse, ramonage, chimney sweep]
     classes: [soot-removal, furnace-gases, asbestos-maintenance, upper-limb-movements]
     main:
-      label: 'ramoneur, ramoneuse, ramonage : suies'
-      tables: [RG-16, RG-16bis, RG-36bis, RA-25bis, RA-35, RA-35bis]
+      label: suies
+      tables:
+        - RG-16
+        - RG-16bis
+        - RG-36bis
+        - RA-25bis
+        - RA-35
+        - RA-35bis
   - label: fumiste
     synonyms: [maçon fumiste, fumisterie, briqueteur réfractaire, réfection de fours]
     classes:
@@ -1005,8 +1408,16 @@ entries:
       RG-16: imprégnation de briques réfractaires
       RG-25: produits réfractaires
     main:
-      label: 'fumiste, maçon fumiste, fumisterie, briqueteur réfractaire, réfection de fours : expositions principales'
-      tables: [RG-25, RG-30, RG-30bis, RG-57, RG-98, RA-39, RA-47, RA-47bis, RA-57bis]
+      tables:
+        - RG-25
+        - RG-30
+        - RG-30bis
+        - RG-57
+        - RG-98
+        - RA-39
+        - RA-47
+        - RA-47bis
+        - RA-57bis
   - label: applicateur de résine
     synonyms: [résineur, poseur de sols en résine]
     classes:
@@ -1020,8 +1431,18 @@ entries:
         repeated-gripping,
       ]
     main:
-      label: 'applicateur de résine, résineur : expositions principales'
-      tables: [RG-51, RG-57, RG-62, RG-79, RG-82, RG-84, RA-39, RA-43, RA-44, RA-48, RA-53]
+      tables:
+        - RG-51
+        - RG-57
+        - RG-62
+        - RG-79
+        - RG-82
+        - RG-84
+        - RA-39
+        - RA-43
+        - RA-44
+        - RA-48
+        - RA-53
   - label: tailleur de pierre
     synonyms:
       [tailleuse de pierre, taille de pierre, sculpteur sur pierre, graveur sur pierre, stonemason]
@@ -1035,8 +1456,15 @@ entries:
         loads-construction,
       ]
     main:
-      label: 'tailleur de pierre, tailleuse de pierre : expositions principales'
-      tables: [RG-25, RG-42, RG-57, RG-69, RA-22, RA-29, RA-39, RA-46]
+      tables:
+        - RG-25
+        - RG-42
+        - RG-57
+        - RG-69
+        - RA-22
+        - RA-29
+        - RA-39
+        - RA-46
   - label: marbrier
     synonyms: [marbrière, granitier, marbrerie, marbrier funéraire]
     classes:
@@ -1050,8 +1478,17 @@ entries:
         loads-funerals,
       ]
     main:
-      label: 'marbrier, marbrière, granitier : expositions principales'
-      tables: [RG-25, RG-42, RG-57, RG-69, RG-98, RA-22, RA-29, RA-39, RA-46, RA-57bis]
+      tables:
+        - RG-25
+        - RG-42
+        - RG-57
+        - RG-69
+        - RG-98
+        - RA-22
+        - RA-29
+        - RA-39
+        - RA-46
+        - RA-57bis
   - label: façonnier de plans de travail
     classes: [silica-stonework, noise-minerals, grinding, upper-limb-movements, loads-manufacturing]
   - label: géomètre
@@ -1071,29 +1508,56 @@ entries:
         solvent-coatings,
       ]
     main:
-      label: 'agent de maintenance des bâtiments, agent technique : expositions principales'
-      tables: [RG-30, RG-57, RG-79, RA-39, RA-47, RA-53]
+      tables:
+        - RG-30
+        - RG-57
+        - RG-79
+        - RA-39
+        - RA-47
+        - RA-53
   - label: agent communal
     synonyms: [employé communal, agent municipal, agent technique territorial]
     classes: [garden-machinery, pesticide-use, upper-limb-movements, kneeling, cleaning-products]
     main:
-      label: 'agent communal, employé communal : expositions principales'
-      tables: [RG-42, RG-57, RG-69, RG-79, RA-29, RA-39, RA-46, RA-53]
+      tables:
+        - RG-42
+        - RG-57
+        - RG-69
+        - RG-79
+        - RA-29
+        - RA-39
+        - RA-46
+        - RA-53
   - label: fontainier
     synonyms: [agent de réseau d'eau potable]
     classes: [trenches, utility-lines, asbestos-cutting, lead-handling, kneeling, repeated-gripping]
     main:
-      label: 'fontainier : expositions principales'
-      tables: [RG-19, RG-30, RG-57, RG-79, RA-5, RA-39, RA-47, RA-53]
+      tables:
+        - RG-19
+        - RG-30
+        - RG-57
+        - RG-79
+        - RA-5
+        - RA-39
+        - RA-47
+        - RA-53
   - label: installateur photovoltaïque
     synonyms: [poseur de panneaux solaires]
     classes: [upper-limb-movements, kneeling, climbing, loads-construction, hammer-drills]
     main:
-      label: 'installateur photovoltaïque : expositions principales'
-      tables: [RG-57, RG-79, RG-98, RA-39, RA-53, RA-57bis]
+      tables:
+        - RG-57
+        - RG-79
+        - RG-98
+        - RA-39
+        - RA-53
+        - RA-57bis
   - label: marquage routier
     synonyms: [applicateur de signalisation]
     classes: [solvent-coatings, methyl-methacrylate, upper-limb-movements]
     main:
-      label: 'marquage routier : expositions principales'
-      tables: [RG-57, RG-84, RA-39, RA-48]
+      tables:
+        - RG-57
+        - RG-84
+        - RA-39
+        - RA-48

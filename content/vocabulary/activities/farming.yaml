@@ -26,9 +26,21 @@ entries:
         lubricants,
       ]
     main:
-      label: 'agriculteur, agricultrice, agriculture, paysan, paysanne : expositions principales'
       tables:
-        [RG-57, RG-66, RG-66bis, RG-97, RG-98, RG-102, RA-39, RA-45, RA-57, RA-57bis, RA-58, RA-61]
+        - RG-57
+        - RG-66
+        - RG-66bis
+        - RG-97
+        - RG-98
+        - RG-102
+        - RA-39
+        - RA-45
+        - RA-57
+        - RA-57bis
+        - RA-58
+        - RA-61
+        - RA-59
+        - RA-11
   - label: exploitant agricole
     synonyms: [exploitante agricole, fermier, fermière]
     classes:
@@ -54,9 +66,20 @@ entries:
         lubricants,
       ]
     main:
-      label: 'exploitant agricole, exploitante agricole, fermier, fermière : expositions principales'
       tables:
-        [RG-57, RG-66, RG-66bis, RG-97, RG-98, RG-102, RA-39, RA-45, RA-57, RA-57bis, RA-58, RA-61]
+        - RG-57
+        - RG-66
+        - RG-66bis
+        - RG-97
+        - RG-98
+        - RG-102
+        - RA-39
+        - RA-45
+        - RA-57
+        - RA-57bis
+        - RA-58
+        - RA-61
+        - RA-59
   - label: ferme
     synonyms: [exploitation agricole, polyculture-élevage]
     classes:
@@ -82,9 +105,20 @@ entries:
         lubricants,
       ]
     main:
-      label: 'ferme, exploitation agricole, polyculture-élevage : expositions principales'
       tables:
-        [RG-57, RG-66, RG-66bis, RG-97, RG-98, RG-102, RA-39, RA-45, RA-57, RA-57bis, RA-58, RA-61]
+        - RG-57
+        - RG-66
+        - RG-66bis
+        - RG-97
+        - RG-98
+        - RG-102
+        - RA-39
+        - RA-45
+        - RA-57
+        - RA-57bis
+        - RA-58
+        - RA-61
+        - RA-59
   - label: ouvrier agricole
     synonyms: [ouvrière agricole, saisonnier agricole, farm worker]
     classes:
@@ -109,9 +143,20 @@ entries:
         cattle,
       ]
     main:
-      label: 'ouvrier agricole, ouvrière agricole, saisonnier agricole : expositions principales'
       tables:
-        [RG-57, RG-66, RG-79, RG-97, RG-98, RG-102, RA-39, RA-45, RA-57, RA-57bis, RA-58, RA-61]
+        - RG-57
+        - RG-66
+        - RG-79
+        - RG-97
+        - RG-98
+        - RG-102
+        - RA-39
+        - RA-45
+        - RA-57
+        - RA-57bis
+        - RA-58
+        - RA-61
+        - RA-59
   - label: salarié agricole
     synonyms: [salariée agricole, aide agricole]
     classes:
@@ -136,9 +181,20 @@ entries:
         cattle,
       ]
     main:
-      label: 'salarié agricole, salariée agricole, aide agricole : expositions principales'
       tables:
-        [RG-57, RG-66, RG-79, RG-97, RG-98, RG-102, RA-39, RA-45, RA-57, RA-57bis, RA-58, RA-61]
+        - RG-57
+        - RG-66
+        - RG-79
+        - RG-97
+        - RG-98
+        - RG-102
+        - RA-39
+        - RA-45
+        - RA-57
+        - RA-57bis
+        - RA-58
+        - RA-61
+        - RA-59
   - label: céréalier
     synonyms:
       [céréalière, grandes cultures, cultivateur, cultivatrice, betteravier, moisson, arable farmer]
@@ -156,8 +212,15 @@ entries:
         farm-work,
       ]
     main:
-      label: 'céréalier, céréalière, grandes cultures, cultivateur, cultivatrice, betteravier, moisson : expositions principales'
-      tables: [RG-66, RG-97, RG-102, RA-45, RA-57, RA-58, RA-59, RA-61]
+      tables:
+        - RG-66
+        - RG-97
+        - RG-102
+        - RA-45
+        - RA-57
+        - RA-58
+        - RA-59
+        - RA-61
   - label: tractoriste
     synonyms:
       [
@@ -178,8 +241,14 @@ entries:
         farm-work,
       ]
     main:
-      label: "tractoriste, conducteur d'engins agricoles : expositions principales"
-      tables: [RG-97, RG-102, RA-46, RA-57, RA-58, RA-59, RA-61]
+      tables:
+        - RG-97
+        - RG-102
+        - RA-46
+        - RA-57
+        - RA-58
+        - RA-59
+        - RA-61
   - label: viticulteur
     synonyms: [viticultrice, viticulture, winegrower]
     classes:
@@ -199,8 +268,18 @@ entries:
     links:
       RA-29: utilisation de sécateurs pneumatiques
     main:
-      label: 'viticulteur, viticultrice, viticulture : expositions principales'
-      tables: [RG-20, RG-57, RG-97, RG-98, RG-102, RA-10, RA-39, RA-57, RA-58, RA-59, RA-61]
+      tables:
+        - RG-20
+        - RG-57
+        - RG-97
+        - RG-98
+        - RG-102
+        - RA-10
+        - RA-39
+        - RA-57
+        - RA-58
+        - RA-59
+        - RA-61
   - label: vigneron
     synonyms: [vigneronne]
     classes:
@@ -220,8 +299,18 @@ entries:
     links:
       RA-29: utilisation de sécateurs pneumatiques
     main:
-      label: 'vigneron, vigneronne : expositions principales'
-      tables: [RG-20, RG-57, RG-97, RG-98, RG-102, RA-10, RA-39, RA-57, RA-58, RA-59, RA-61]
+      tables:
+        - RG-20
+        - RG-57
+        - RG-97
+        - RG-98
+        - RG-102
+        - RA-10
+        - RA-39
+        - RA-57
+        - RA-58
+        - RA-59
+        - RA-61
   - label: vigne
     synonyms: [vignoble]
     classes:
@@ -241,8 +330,18 @@ entries:
     links:
       RA-29: utilisation de sécateurs pneumatiques
     main:
-      label: 'vigne, vignoble : expositions principales'
-      tables: [RG-20, RG-57, RG-97, RG-98, RG-102, RA-10, RA-39, RA-57, RA-58, RA-59, RA-61]
+      tables:
+        - RG-20
+        - RG-57
+        - RG-97
+        - RG-98
+        - RG-102
+        - RA-10
+        - RA-39
+        - RA-57
+        - RA-58
+        - RA-59
+        - RA-61
   - label: ouvrier viticole
     synonyms: [ouvrière viticole]
     classes:
@@ -262,14 +361,29 @@ entries:
     links:
       RA-29: utilisation de sécateurs pneumatiques
     main:
-      label: 'ouvrier viticole, ouvrière viticole : expositions principales'
-      tables: [RG-20, RG-57, RG-97, RG-98, RG-102, RA-10, RA-39, RA-57, RA-58, RA-59, RA-61]
+      tables:
+        - RG-20
+        - RG-57
+        - RG-97
+        - RG-98
+        - RG-102
+        - RA-10
+        - RA-39
+        - RA-57
+        - RA-58
+        - RA-59
+        - RA-61
   - label: vendangeur
     synonyms: [vendangeuse, vendanges, grape picker]
     classes: [repeated-gripping, kneeling, loads-farming, treated-crops, sweet-fruit, farm-work]
     main:
-      label: 'vendangeur, vendangeuse, vendanges : expositions principales'
-      tables: [RG-57, RG-79, RG-98, RA-39, RA-53, RA-57bis]
+      tables:
+        - RG-57
+        - RG-79
+        - RG-98
+        - RA-39
+        - RA-53
+        - RA-57bis
   - label: arboriculteur
     synonyms: [arboricultrice, arboriculture, verger, ouvrier arboricole, oléiculteur, fruit grower]
     classes:
@@ -290,14 +404,25 @@ entries:
       RA-10: manipulation ou emploi d'arsenic
       RA-29: utilisation de sécateurs pneumatiques
     main:
-      label: 'arboriculteur, arboricultrice, arboriculture, verger, ouvrier arboricole, oléiculteur : expositions principales'
-      tables: [RG-57, RG-98, RG-102, RA-39, RA-57, RA-57bis, RA-58, RA-59, RA-61]
+      tables:
+        - RG-57
+        - RG-98
+        - RG-102
+        - RA-39
+        - RA-57
+        - RA-57bis
+        - RA-58
+        - RA-59
+        - RA-61
   - label: cueilleur
     synonyms: [cueilleuse, cueillette de fruits, tri de fruits, station fruitière, fruit picker]
     classes: [upper-limb-movements, loads-farming, treated-crops, sweet-fruit, allergenic-products]
     main:
-      label: 'cueilleur, cueilleuse : expositions principales'
-      tables: [RG-57, RG-98, RA-39, RA-57bis]
+      tables:
+        - RG-57
+        - RG-98
+        - RA-39
+        - RA-57bis
   - label: maraîcher
     synonyms: [maraîchère, maraîchage, légumier, serriste, endivier, market gardener]
     classes:
@@ -317,8 +442,18 @@ entries:
       RG-26: emploi du bromure de méthyle
       RA-23: emploi pour le traitement des sols
     main:
-      label: 'maraîcher, maraîchère, maraîchage, légumier, serriste, endivier : expositions principales'
-      tables: [RG-57, RG-65, RG-79, RG-98, RG-102, RA-39, RA-53, RA-57bis, RA-58, RA-59, RA-61]
+      tables:
+        - RG-57
+        - RG-65
+        - RG-79
+        - RG-98
+        - RG-102
+        - RA-39
+        - RA-53
+        - RA-57bis
+        - RA-58
+        - RA-59
+        - RA-61
   - label: horticulteur
     synonyms:
       [
@@ -344,8 +479,18 @@ entries:
       RG-26: emploi du bromure de méthyle
       RA-23: emploi pour le traitement des sols
     main:
-      label: 'horticulteur, horticultrice, horticulture, pépiniériste : expositions principales'
-      tables: [RG-57, RG-65, RG-66, RG-98, RG-102, RA-39, RA-44, RA-57bis, RA-58, RA-59, RA-61]
+      tables:
+        - RG-57
+        - RG-65
+        - RG-66
+        - RG-98
+        - RG-102
+        - RA-39
+        - RA-44
+        - RA-57bis
+        - RA-58
+        - RA-59
+        - RA-61
   - label: paysagiste
     synonyms: [ouvrier paysagiste, landscaper]
     classes:
@@ -367,9 +512,20 @@ entries:
       RA-35: dans les entreprises paysagistes
       RA-57: tondeuses autoportées
     main:
-      label: 'paysagiste, ouvrier paysagiste : expositions principales'
       tables:
-        [RG-42, RG-57, RG-65, RG-69, RG-79, RG-102, RA-29, RA-39, RA-46, RA-57bis, RA-58, RA-61]
+        - RG-42
+        - RG-57
+        - RG-65
+        - RG-69
+        - RG-79
+        - RG-102
+        - RA-29
+        - RA-39
+        - RA-46
+        - RA-57bis
+        - RA-58
+        - RA-61
+        - RA-59
   - label: espaces verts
     synonyms: [agent des espaces verts]
     classes:
@@ -391,9 +547,20 @@ entries:
       RA-35: dans les entreprises paysagistes
       RA-57: tondeuses autoportées
     main:
-      label: 'espaces verts, agent des espaces verts : expositions principales'
       tables:
-        [RG-42, RG-57, RG-65, RG-69, RG-79, RG-102, RA-29, RA-39, RA-46, RA-57bis, RA-58, RA-61]
+        - RG-42
+        - RG-57
+        - RG-65
+        - RG-69
+        - RG-79
+        - RG-102
+        - RA-29
+        - RA-39
+        - RA-46
+        - RA-57bis
+        - RA-58
+        - RA-61
+        - RA-59
   - label: jardinier
     synonyms: [jardinière, jardinage, gardener]
     classes:
@@ -415,9 +582,20 @@ entries:
       RA-35: dans les entreprises paysagistes
       RA-57: tondeuses autoportées
     main:
-      label: 'jardinier, jardinière, jardinage : expositions principales'
       tables:
-        [RG-42, RG-57, RG-65, RG-69, RG-79, RG-102, RA-29, RA-39, RA-46, RA-57bis, RA-58, RA-61]
+        - RG-42
+        - RG-57
+        - RG-65
+        - RG-69
+        - RG-79
+        - RG-102
+        - RA-29
+        - RA-39
+        - RA-46
+        - RA-57bis
+        - RA-58
+        - RA-61
+        - RA-59
   - label: greenkeeper
     synonyms: [jardinier de golf, entretien de terrains de sport]
     classes:
@@ -430,8 +608,15 @@ entries:
         farm-work,
       ]
     main:
-      label: 'greenkeeper : expositions principales'
-      tables: [RG-57, RG-102, RA-39, RA-46, RA-57, RA-58, RA-59, RA-61]
+      tables:
+        - RG-57
+        - RG-102
+        - RA-39
+        - RA-46
+        - RA-57
+        - RA-58
+        - RA-59
+        - RA-61
   - label: champignonniste
     synonyms: [champignonnière, culture de champignons, mushroom grower]
     classes:
@@ -457,8 +642,16 @@ entries:
           "manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits",
         ]
     main:
-      label: 'champignonniste, champignonnière : expositions principales'
-      tables: [RG-43, RG-57, RG-66bis, RA-2, RA-28, RA-28bis, RA-39, RA-40, RA-45]
+      tables:
+        - RG-43
+        - RG-57
+        - RG-66bis
+        - RA-2
+        - RA-28
+        - RA-28bis
+        - RA-39
+        - RA-40
+        - RA-45
   - label: riziculteur
     synonyms: [riziculture, rizière]
     classes: [pesticide-use, tractor-driving, farm-work, noise-farm-machinery]
@@ -467,8 +660,11 @@ entries:
       RA-2: dans les rizières
       RA-5: travaux de drainage, de curage des fossés
     main:
-      label: 'riziculteur : expositions principales'
-      tables: [RG-102, RA-2, RA-5, RA-58]
+      tables:
+        - RG-102
+        - RA-2
+        - RA-5
+        - RA-58
   - label: bananeraie
     synonyms: [ouvrier de bananeraie, culture de la banane, planteur de bananes]
     classes: [pesticide-use, insecticide-use, loads-farming, upper-limb-movements, farm-work]
@@ -476,8 +672,15 @@ entries:
       RG-19: travaux de culture de la banane
       RA-5: travaux de culture de la banane
     main:
-      label: 'bananeraie, ouvrier de bananeraie : expositions principales'
-      tables: [RG-19, RG-102, RA-5, RA-39, RA-57bis, RA-58, RA-59, RA-61]
+      tables:
+        - RG-19
+        - RG-102
+        - RA-5
+        - RA-39
+        - RA-57bis
+        - RA-58
+        - RA-59
+        - RA-61
   - label: coupeur de canne
     synonyms: [culture de la canne à sucre, planteur de canne]
     classes: [pesticide-use, loads-farming, upper-limb-movements, farm-work]
@@ -485,8 +688,13 @@ entries:
       RG-19: travaux de coupe de cannes à sucre
       RA-5: travaux de coupe de cannes à sucre
     main:
-      label: 'coupeur de canne, culture de la canne à sucre : expositions principales'
-      tables: [RG-19, RG-57, RG-98, RA-5, RA-39, RA-57bis]
+      tables:
+        - RG-19
+        - RG-57
+        - RG-98
+        - RA-5
+        - RA-39
+        - RA-57bis
   - label: applicateur de produits phytosanitaires
     synonyms: [applicatrice de produits phytosanitaires]
     classes: [pesticide-use, insecticide-use, herbicide-use, allergenic-products]
@@ -496,8 +704,11 @@ entries:
       RA-25: préposés aux traitements phytosanitaires
       RA-48: produits à usage phytopharmaceutique
     main:
-      label: 'applicateur de produits phytosanitaires, applicatrice de produits phytosanitaires : expositions principales'
-      tables: [RG-102, RA-58, RA-59, RA-61]
+      tables:
+        - RG-102
+        - RA-58
+        - RA-59
+        - RA-61
   - label: agent de silo
     synonyms: [silo, coopérative agricole, stockage de céréales, magasinier agricole]
     classes: [grain-dust, pesticide-use, insecticide-use, rodents, loads-storage, forklift-driving]
@@ -506,8 +717,16 @@ entries:
       RA-8: organismes de stockage de produits agricoles
       RA-23: utilisation comme agent insecticide
     main:
-      label: 'agent de silo, coopérative agricole, stockage de céréales, magasinier agricole : expositions principales'
-      tables: [RG-66, RG-66bis, RG-98, RG-102, RA-45, RA-57bis, RA-58, RA-59, RA-61]
+      tables:
+        - RG-66
+        - RG-66bis
+        - RG-98
+        - RG-102
+        - RA-45
+        - RA-57bis
+        - RA-58
+        - RA-59
+        - RA-61
   - label: semencier
     synonyms: [traitement des semences, station de semences, enrobage de semences]
     classes: [pesticide-use, insecticide-use, grain-dust, loads-storage]
@@ -515,8 +734,13 @@ entries:
       RG-2: phyto-pharmaceutiques contenant du mercure
       RA-12: traitement, conservation et utilisation de semences
     main:
-      label: 'semencier, traitement des semences : expositions principales'
-      tables: [RG-66, RG-102, RA-45, RA-58, RA-59, RA-61]
+      tables:
+        - RG-66
+        - RG-102
+        - RA-45
+        - RA-58
+        - RA-59
+        - RA-61
   - label: éleveur
     synonyms: [éleveuse, livestock farmer]
     classes:
@@ -537,8 +761,19 @@ entries:
         noise-farm-machinery,
       ]
     main:
-      label: 'éleveur, éleveuse : expositions principales'
-      tables: [RG-18, RG-24, RG-53, RG-57, RG-66, RG-98, RA-4, RA-6, RA-39, RA-45, RA-49, RA-57bis]
+      tables:
+        - RG-18
+        - RG-24
+        - RG-53
+        - RG-57
+        - RG-66
+        - RG-98
+        - RA-4
+        - RA-6
+        - RA-39
+        - RA-45
+        - RA-49
+        - RA-57bis
   - label: élevage
     synonyms: [ouvrier d'élevage, agent d'élevage]
     classes:
@@ -559,10 +794,29 @@ entries:
         noise-farm-machinery,
       ]
     main:
-      label: "élevage, ouvrier d'élevage, agent d'élevage : expositions principales"
-      tables: [RG-18, RG-24, RG-53, RG-57, RG-66, RG-98, RA-4, RA-6, RA-39, RA-45, RA-49, RA-57bis]
+      tables:
+        - RG-18
+        - RG-24
+        - RG-53
+        - RG-57
+        - RG-66
+        - RG-98
+        - RA-4
+        - RA-6
+        - RA-39
+        - RA-45
+        - RA-49
+        - RA-57bis
   - label: éleveur de bovins
-    synonyms: [éleveur laitier, élevage bovin, cattle farmer]
+    synonyms:
+      [
+        éleveur laitier,
+        élevage bovin,
+        cattle farmer,
+        producteur laitier,
+        productrice laitière,
+        producteur de lait,
+      ]
     classes:
       [
         ruminants,
@@ -581,9 +835,19 @@ entries:
     links:
       RA-26: soins donnés au bétail
     main:
-      label: 'éleveur de bovins, éleveur laitier, élevage bovin : expositions principales'
       tables:
-        [RG-24, RG-46, RG-53, RG-57, RG-66bis, RG-98, RA-6, RA-15, RA-39, RA-45, RA-49, RA-57bis]
+        - RG-24
+        - RG-46
+        - RG-53
+        - RG-57
+        - RG-66bis
+        - RG-98
+        - RA-6
+        - RA-15
+        - RA-39
+        - RA-45
+        - RA-49
+        - RA-57bis
   - label: vacher
     synonyms: [vachère, bouvier, étable]
     classes:
@@ -604,9 +868,19 @@ entries:
     links:
       RA-26: soins donnés au bétail
     main:
-      label: 'vacher, vachère, bouvier, étable : expositions principales'
       tables:
-        [RG-24, RG-46, RG-53, RG-57, RG-66bis, RG-98, RA-6, RA-15, RA-39, RA-45, RA-49, RA-57bis]
+        - RG-24
+        - RG-46
+        - RG-53
+        - RG-57
+        - RG-66bis
+        - RG-98
+        - RA-6
+        - RA-15
+        - RA-39
+        - RA-45
+        - RA-49
+        - RA-57bis
   - label: berger
     synonyms: [bergère, bergerie, shepherd]
     classes:
@@ -625,8 +899,17 @@ entries:
       RA-51: élevages d'ovins
       RA-52: élevages d'ovins
     main:
-      label: 'berger, bergère, bergerie : expositions principales'
-      tables: [RG-24, RG-53, RG-57, RG-66, RG-98, RA-6, RA-39, RA-45, RA-49, RA-57bis]
+      tables:
+        - RG-24
+        - RG-53
+        - RG-57
+        - RG-66
+        - RG-98
+        - RA-6
+        - RA-39
+        - RA-45
+        - RA-49
+        - RA-57bis
   - label: éleveur de moutons
     synonyms: [éleveur ovin, élevage ovin]
     classes:
@@ -645,8 +928,17 @@ entries:
       RA-51: élevages d'ovins
       RA-52: élevages d'ovins
     main:
-      label: 'éleveur de moutons, éleveur ovin, élevage ovin : expositions principales'
-      tables: [RG-24, RG-53, RG-57, RG-66, RG-98, RA-6, RA-39, RA-45, RA-49, RA-57bis]
+      tables:
+        - RG-24
+        - RG-53
+        - RG-57
+        - RG-66
+        - RG-98
+        - RA-6
+        - RA-39
+        - RA-45
+        - RA-49
+        - RA-57bis
   - label: chevrier
     synonyms: [chevrière, éleveur de chèvres, élevage caprin, goat farmer]
     classes:
@@ -661,8 +953,17 @@ entries:
         treated-crops,
       ]
     main:
-      label: 'chevrier, chevrière, éleveur de chèvres, élevage caprin : expositions principales'
-      tables: [RG-24, RG-53, RG-57, RG-66, RG-98, RA-6, RA-39, RA-45, RA-49, RA-57bis]
+      tables:
+        - RG-24
+        - RG-53
+        - RG-57
+        - RG-66
+        - RG-98
+        - RA-6
+        - RA-39
+        - RA-45
+        - RA-49
+        - RA-57bis
   - label: tondeur de moutons
     synonyms: [tonte des moutons, sheep shearer]
     classes: [ruminants, animal-allergens, mammals, upper-limb-movements, kneeling, treated-crops]
@@ -670,8 +971,13 @@ entries:
       RG-88: élevages d'ovins
       RA-51: élevages d'ovins
     main:
-      label: 'tondeur de moutons : expositions principales'
-      tables: [RG-24, RG-53, RG-57, RA-6, RA-39, RA-49]
+      tables:
+        - RG-24
+        - RG-53
+        - RG-57
+        - RA-6
+        - RA-39
+        - RA-49
   - label: porcher
     synonyms: [porchère, porcherie]
     classes:
@@ -687,8 +993,17 @@ entries:
         treated-crops,
       ]
     main:
-      label: 'porcher, porchère, porcherie : expositions principales'
-      tables: [RG-57, RG-66, RG-88, RG-92, RG-98, RA-39, RA-45, RA-51, RA-55, RA-57bis]
+      tables:
+        - RG-57
+        - RG-66
+        - RG-88
+        - RG-92
+        - RG-98
+        - RA-39
+        - RA-45
+        - RA-51
+        - RA-55
+        - RA-57bis
   - label: éleveur de porcs
     synonyms: [élevage porcin, pig farmer]
     classes:
@@ -704,8 +1019,17 @@ entries:
         treated-crops,
       ]
     main:
-      label: 'éleveur de porcs, élevage porcin : expositions principales'
-      tables: [RG-57, RG-66, RG-88, RG-92, RG-98, RA-39, RA-45, RA-51, RA-55, RA-57bis]
+      tables:
+        - RG-57
+        - RG-66
+        - RG-88
+        - RG-92
+        - RG-98
+        - RA-39
+        - RA-45
+        - RA-51
+        - RA-55
+        - RA-57bis
   - label: aviculteur
     synonyms: [avicultrice, aviculture, élevage avicole, poulailler, poultry farmer]
     classes:
@@ -723,8 +1047,16 @@ entries:
       RG-88: de porcins, de volailles
       RA-51: de porcins, de volailles
     main:
-      label: 'aviculteur, avicultrice, aviculture, élevage avicole, poulailler : expositions principales'
-      tables: [RG-57, RG-66, RG-66bis, RG-87, RG-98, RA-39, RA-45, RA-52, RA-57bis]
+      tables:
+        - RG-57
+        - RG-66
+        - RG-66bis
+        - RG-87
+        - RG-98
+        - RA-39
+        - RA-45
+        - RA-52
+        - RA-57bis
   - label: éleveur de volailles
     synonyms: [éleveur de canards, gaveur, ramasseur de volailles]
     classes:
@@ -742,14 +1074,27 @@ entries:
       RG-88: de porcins, de volailles
       RA-51: de porcins, de volailles
     main:
-      label: 'éleveur de volailles, éleveur de canards, gaveur, ramasseur de volailles : expositions principales'
-      tables: [RG-57, RG-66, RG-66bis, RG-87, RG-98, RA-39, RA-45, RA-52, RA-57bis]
+      tables:
+        - RG-57
+        - RG-66
+        - RG-66bis
+        - RG-87
+        - RG-98
+        - RA-39
+        - RA-45
+        - RA-52
+        - RA-57bis
   - label: accouveur
     synonyms: [couvoir, sexeur]
     classes: [birds, animal-allergens, formaldehyde-disinfection, hand-movements]
     main:
-      label: 'accouveur : expositions principales'
-      tables: [RG-43, RG-66, RG-87, RA-28, RA-45, RA-52]
+      tables:
+        - RG-43
+        - RG-66
+        - RG-87
+        - RA-28
+        - RA-45
+        - RA-52
   - label: éleveur d'oiseaux
     synonyms: [oiselier, oisellerie, colombophile, éleveur de pigeons, fauconnier]
     classes: [birds, animal-allergens]
@@ -760,8 +1105,13 @@ entries:
       RG-68: léporidés, de petits rongeurs et d'animaux à fourrure
       RA-7: léporidés, de petits rongeurs et d'animaux à fourrure
     main:
-      label: 'cuniculteur, éleveur de lapins : expositions principales'
-      tables: [RG-66, RG-68, RG-86, RA-7, RA-45, RA-50]
+      tables:
+        - RG-66
+        - RG-68
+        - RG-86
+        - RA-7
+        - RA-45
+        - RA-50
   - label: éleveur de gibier
     synonyms: [faisanderie]
     classes: [animal-allergens, animal-care, birds]
@@ -771,8 +1121,13 @@ entries:
       RA-7: travaux d'élevage
       RA-51: de volailles ou de gibier
     main:
-      label: 'éleveur de gibier : expositions principales'
-      tables: [RG-68, RG-87, RG-88, RA-7, RA-51, RA-52]
+      tables:
+        - RG-68
+        - RG-87
+        - RG-88
+        - RA-7
+        - RA-51
+        - RA-52
   - label: apiculteur
     synonyms: [apicultrice, apiculture, beekeeper]
     classes: [animal-allergens, loads-farming, farm-work]
@@ -789,16 +1144,24 @@ entries:
       RG-92: travaux exposant au contact de porcs
       RA-55: entreprises d'insémination
     main:
-      label: "inséminateur, inséminatrice, insémination, technicien d'élevage : expositions principales"
-      tables: [RG-24, RG-53, RG-57, RA-6, RA-39, RA-49]
+      tables:
+        - RG-24
+        - RG-53
+        - RG-57
+        - RA-6
+        - RA-39
+        - RA-49
   - label: contrôleur laitier
     synonyms: [peseur laitier, contrôle laitier]
     classes: [ruminants, cattle, animal-allergens]
     links:
       RA-34: laiteries et laboratoires de contrôle
     main:
-      label: 'contrôleur laitier : expositions principales'
-      tables: [RG-24, RG-53, RA-6, RA-49]
+      tables:
+        - RG-24
+        - RG-53
+        - RA-6
+        - RA-49
   - label: palefrenier
     synonyms:
       [
@@ -815,22 +1178,35 @@ entries:
     classes:
       [animal-care, mammals, animal-allergens, mouldy-hay, loads-farming, upper-limb-movements]
     main:
-      label: 'palefrenier, palefrenière, centre équestre : expositions principales'
-      tables: [RG-57, RG-66, RG-66bis, RG-98, RA-39, RA-45, RA-57bis]
+      tables:
+        - RG-57
+        - RG-66
+        - RG-66bis
+        - RG-98
+        - RA-39
+        - RA-45
+        - RA-57bis
   - label: jockey
     synonyms: [cavalier d'entraînement]
     classes: [animal-care, animal-allergens, mouldy-hay, upper-limb-movements]
     main:
-      label: 'jockey : expositions principales'
-      tables: [RG-57, RG-66, RA-39, RA-45]
+      tables:
+        - RG-57
+        - RG-66
+        - RA-39
+        - RA-45
   - label: driver de trot
     synonyms: [lad-driver, entraîneur de chevaux]
     classes: [animal-care, animal-allergens, mouldy-hay, upper-limb-movements]
     links:
       RA-57: conduite des sulkys de courses et d'entraînement de trot
     main:
-      label: 'driver de trot : expositions principales'
-      tables: [RG-57, RG-66, RA-39, RA-45, RA-57]
+      tables:
+        - RG-57
+        - RG-66
+        - RA-39
+        - RA-45
+        - RA-57
   - label: maréchal-ferrant
     synonyms: [maréchalerie, pareur de sabots, farrier]
     classes: [hammering, upper-limb-movements, kneeling, animal-allergens, animal-care]
@@ -839,8 +1215,14 @@ entries:
       RA-46: le martelage
       RA-57bis: entreprises artisanales rurales
     main:
-      label: 'maréchal-ferrant, maréchalerie, pareur de sabots : expositions principales'
-      tables: [RG-57, RG-69, RG-79, RA-29, RA-39, RA-53, RA-57bis]
+      tables:
+        - RG-57
+        - RG-69
+        - RG-79
+        - RA-29
+        - RA-39
+        - RA-53
+        - RA-57bis
   - label: vétérinaire
     synonyms: [véto, clinique vétérinaire, veterinarian]
     classes:
@@ -864,8 +1246,19 @@ entries:
       RA-15: contact de mammifères d'élevage
       RA-26: soins donnés au bétail
     main:
-      label: 'vétérinaire, véto, clinique vétérinaire : expositions principales'
-      tables: [RG-19, RG-24, RG-53, RG-56, RG-66, RG-86, RA-5, RA-6, RA-30, RA-45, RA-49, RA-50]
+      tables:
+        - RG-19
+        - RG-24
+        - RG-53
+        - RG-56
+        - RG-66
+        - RG-86
+        - RA-5
+        - RA-6
+        - RA-30
+        - RA-45
+        - RA-49
+        - RA-50
   - label: auxiliaire vétérinaire
     synonyms: [ASV, assistante vétérinaire, assistant vétérinaire]
     classes:
@@ -882,8 +1275,15 @@ entries:
       RG-46: travaux de soins et de toilettage
       RA-15: garderies d'animaux
     main:
-      label: 'auxiliaire vétérinaire, ASV, assistante vétérinaire : expositions principales'
-      tables: [RG-46, RG-65, RG-66, RG-86, RA-15, RA-44, RA-45, RA-50]
+      tables:
+        - RG-46
+        - RG-65
+        - RG-66
+        - RG-86
+        - RA-15
+        - RA-44
+        - RA-45
+        - RA-50
   - label: laboratoire vétérinaire
     synonyms: [laboratoire d'analyses vétérinaires]
     classes: [microbiology-laboratory, formaldehyde-fixation]
@@ -906,8 +1306,17 @@ entries:
       RA-52: travaux de laboratoire
       RA-55: travaux de laboratoire
     main:
-      label: "laboratoire vétérinaire, laboratoire d'analyses vétérinaires : expositions principales"
-      tables: [RG-24, RG-53, RG-87, RG-88, RG-92, RA-6, RA-49, RA-51, RA-52, RA-55]
+      tables:
+        - RG-24
+        - RG-53
+        - RG-87
+        - RG-88
+        - RG-92
+        - RA-6
+        - RA-49
+        - RA-51
+        - RA-52
+        - RA-55
   - label: toiletteur
     synonyms: [toiletteuse, toilettage, toiletteur canin, pet groomer]
     classes: [animal-allergens, animal-care, upper-limb-movements]
@@ -916,8 +1325,15 @@ entries:
       RG-65: ammonium quaternaires
       RA-15: animaleries, garderies d'animaux
     main:
-      label: 'toiletteur, toiletteuse, toilettage : expositions principales'
-      tables: [RG-46, RG-57, RG-66, RG-86, RA-15, RA-39, RA-45, RA-50]
+      tables:
+        - RG-46
+        - RG-57
+        - RG-66
+        - RG-86
+        - RA-15
+        - RA-39
+        - RA-45
+        - RA-50
   - label: soigneur animalier
     synonyms: [soigneuse animalière, zoo, parc zoologique, parc animalier, zookeeper]
     classes:
@@ -935,8 +1351,19 @@ entries:
       RG-88: travaux exécutés dans les parcs zoologiques
       RA-51: travaux exécutés dans les parcs zoologiques
     main:
-      label: 'soigneur animalier, soigneuse animalière, zoo, parc zoologique, parc animalier : expositions principales'
-      tables: [RG-19, RG-46, RG-66, RG-86, RG-87, RG-88, RA-5, RA-15, RA-45, RA-50, RA-51, RA-52]
+      tables:
+        - RG-19
+        - RG-46
+        - RG-66
+        - RG-86
+        - RG-87
+        - RG-88
+        - RA-5
+        - RA-15
+        - RA-45
+        - RA-50
+        - RA-51
+        - RA-52
   - label: animalerie
     synonyms: [vendeur en animalerie, vendeuse en animalerie, pet shop]
     classes: [animal-care, mammals, birds, animal-allergens, rodents]
@@ -945,8 +1372,15 @@ entries:
       RG-68: vente de léporidés, de petits rongeurs
       RA-7: vente de léporidés, de petits rongeurs
     main:
-      label: 'animalerie : expositions principales'
-      tables: [RG-46, RG-66, RG-86, RG-87, RA-15, RA-45, RA-50, RA-52]
+      tables:
+        - RG-46
+        - RG-66
+        - RG-86
+        - RG-87
+        - RA-15
+        - RA-45
+        - RA-50
+        - RA-52
   - label: animalier de laboratoire
     synonyms: [animalière de laboratoire, zootechnicien de laboratoire]
     classes: [animal-care, animal-allergens, rodents, disinfectants]
@@ -961,8 +1395,12 @@ entries:
           "manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits",
         ]
     main:
-      label: 'animalier de laboratoire : expositions principales'
-      tables: [RG-46, RG-66, RG-66bis, RA-15, RA-45]
+      tables:
+        - RG-46
+        - RG-66
+        - RG-66bis
+        - RA-15
+        - RA-45
   - label: chenil
     synonyms:
       [
@@ -981,8 +1419,18 @@ entries:
     links:
       RG-65: frullania
     main:
-      label: "bûcheron, bûcheronne, bûcheronnage, abattage d'arbres, exploitation forestière : expositions principales"
-      tables: [RG-42, RG-47, RG-57, RG-69, RG-98, RA-5bis, RA-29, RA-36, RA-39, RA-46, RA-57bis]
+      tables:
+        - RG-42
+        - RG-47
+        - RG-57
+        - RG-69
+        - RG-98
+        - RA-5bis
+        - RA-29
+        - RA-36
+        - RA-39
+        - RA-46
+        - RA-57bis
   - label: ouvrier forestier
     synonyms:
       [sylviculteur, sylviculture, sylvicultrice, ouvrier sylvicole, forestier, forestry worker]
@@ -1001,8 +1449,17 @@ entries:
     links:
       RG-65: frullania
     main:
-      label: 'ouvrier forestier, sylviculteur, sylviculture, sylvicultrice, ouvrier sylvicole : expositions principales'
-      tables: [RG-42, RG-57, RG-69, RG-98, RA-5bis, RA-29, RA-39, RA-46, RA-56, RA-57bis]
+      tables:
+        - RG-42
+        - RG-57
+        - RG-69
+        - RG-98
+        - RA-5bis
+        - RA-29
+        - RA-39
+        - RA-46
+        - RA-56
+        - RA-57bis
   - label: élagueur
     synonyms: [élagueuse, élagage, arboriste grimpeur, tree surgeon]
     classes:
@@ -1016,8 +1473,17 @@ entries:
         farm-work,
       ]
     main:
-      label: 'élagueur, élagueuse, élagage, arboriste grimpeur : expositions principales'
-      tables: [RG-42, RG-47, RG-57, RG-69, RA-5bis, RA-29, RA-36, RA-39, RA-46, RA-57bis]
+      tables:
+        - RG-42
+        - RG-47
+        - RG-57
+        - RG-69
+        - RA-5bis
+        - RA-29
+        - RA-36
+        - RA-39
+        - RA-46
+        - RA-57bis
   - label: débardeur
     synonyms: [débardage, conducteur d'engins forestiers, conducteur d'abatteuse]
     classes: [forests, noise-farm-machinery, lubricants]
@@ -1026,8 +1492,11 @@ entries:
       RG-97: tracteur agricole ou forestier
       RA-57: tracteurs ou engins forestiers
     main:
-      label: 'débardeur, débardage : expositions principales'
-      tables: [RG-42, RG-97, RA-46, RA-57]
+      tables:
+        - RG-42
+        - RG-97
+        - RA-46
+        - RA-57
   - label: garde forestier
     synonyms: [agent forestier, technicien forestier, ONF, forest ranger]
     classes: [forests, wild-game, rabies-suspect-animals]
@@ -1048,14 +1517,16 @@ entries:
       RG-19: activités nautiques, halieutiques, subaquatiques
       RA-5: de garde-pêche, de pêche professionnelle en eau douce
     main:
-      label: 'garde-pêche : expositions principales'
-      tables: [RG-19, RA-5]
+      tables:
+        - RG-19
+        - RA-5
   - label: agent de rivière
     synonyms: [technicien de rivière, éclusier, éclusière, faucardage, entretien des cours d'eau]
     classes: [waterway-maintenance, garden-machinery]
     main:
-      label: 'agent de rivière : expositions principales'
-      tables: [RG-19, RA-5]
+      tables:
+        - RG-19
+        - RA-5
   - label: pisciculteur
     synonyms: [piscicultrice, pisciculture, aquaculteur, aquaculture, fish farmer]
     classes:
@@ -1072,8 +1543,14 @@ entries:
       RA-5: travaux de pisciculture
       RA-51: pêcheries
     main:
-      label: 'pisciculteur, piscicultrice, pisciculture : expositions principales'
-      tables: [RG-19, RG-40, RG-57, RA-5, RA-16, RA-39, RA-57bis]
+      tables:
+        - RG-19
+        - RG-40
+        - RG-57
+        - RA-5
+        - RA-16
+        - RA-39
+        - RA-57bis
   - label: ostréiculteur
     synonyms:
       [
@@ -1086,8 +1563,10 @@ entries:
       ]
     classes: [aquatic-environments, loads-aquaculture, seafood-allergens, upper-limb-movements]
     main:
-      label: 'ostréiculteur, ostréicultrice, conchyliculteur : expositions principales'
-      tables: [RG-57, RA-39, RA-57bis]
+      tables:
+        - RG-57
+        - RA-39
+        - RA-57bis
   - label: marin-pêcheur
     synonyms: [pêcheur, pêche, chalutier, fisherman]
     classes: [seafood-allergens, boats-and-ports, noise-engines, upper-limb-movements]
@@ -1095,8 +1574,13 @@ entries:
       RG-88: pêcheries
       RA-51: pêcheries
     main:
-      label: 'marin-pêcheur : expositions principales'
-      tables: [RG-42, RG-57, RG-88, RA-39, RA-46, RA-51]
+      tables:
+        - RG-42
+        - RG-57
+        - RG-88
+        - RA-39
+        - RA-46
+        - RA-51
   - label: goémonier
     synonyms: [algoculteur, récolte d'algues]
     classes: [allergenic-products]
@@ -1106,8 +1590,15 @@ entries:
     synonyms: [négociant en bétail, transport d'animaux]
     classes: [ruminants, cattle, pigs, mammals, animal-allergens, truck-driving]
     main:
-      label: 'marchand de bestiaux, négociant en bétail : expositions principales'
-      tables: [RG-18, RG-24, RG-53, RG-97, RA-4, RA-6, RA-49, RA-57]
+      tables:
+        - RG-18
+        - RG-24
+        - RG-53
+        - RG-97
+        - RA-4
+        - RA-6
+        - RA-49
+        - RA-57
   - label: cressiculteur
     synonyms: [cressiculture, cressonnière]
     classes: [waterway-maintenance, kneeling, repeated-gripping, farm-work]

@@ -5,20 +5,36 @@ entries:
     synonyms: [boulangère, boulangerie, boulanger-pâtissier, mitron, fournil, baker]
     classes: [flour-dust, upper-limb-movements, loads-storage]
     main:
-      label: 'boulanger, boulangère : travail de la farine en boulangerie'
-      tables: [RG-63, RG-65, RG-66, RA-44, RA-45]
+      label: travail de la farine en boulangerie
+      tables:
+        - RG-63
+        - RG-65
+        - RG-66
+        - RA-44
+        - RA-45
   - label: pâtissier
     synonyms: [pâtissière, pâtisserie, tourier, viennoiserie, biscuiterie, pastry chef]
     classes: [flour-dust, sweet-fruit, upper-limb-movements, loads-storage]
     main:
-      label: 'pâtissier, pâtissière, pâtisserie : expositions principales'
-      tables: [RG-57, RG-63, RG-65, RG-66, RA-39, RA-44, RA-45]
+      tables:
+        - RG-57
+        - RG-63
+        - RG-65
+        - RG-66
+        - RA-39
+        - RA-44
+        - RA-45
   - label: pizzaïolo
     synonyms: [pizzaïola, crêpier, crêpière, pizzeria]
     classes: [flour-dust, food-allergens, upper-limb-movements, kitchens]
     main:
-      label: 'pizzaïolo, pizzaïola : expositions principales'
-      tables: [RG-57, RG-65, RG-66, RA-39, RA-44, RA-45]
+      tables:
+        - RG-57
+        - RG-65
+        - RG-66
+        - RA-39
+        - RA-44
+        - RA-45
   - label: chocolatier
     synonyms: [chocolatière, confiseur, confiseuse, confiserie, confiturier, glacier]
     classes: [sweet-fruit, upper-limb-movements, allergenic-products]
@@ -26,8 +42,15 @@ entries:
     synonyms: [meunière, minoterie, minotier, meunerie, semoulerie, miller]
     classes: [flour-dust, grain-dust, noise-food-processing, loads-storage, rodents]
     main:
-      label: 'meunier, meunière, minoterie : expositions principales'
-      tables: [RG-42, RG-63, RG-66, RG-66bis, RG-98, RA-45, RA-46, RA-57bis]
+      tables:
+        - RG-42
+        - RG-63
+        - RG-66
+        - RG-66bis
+        - RG-98
+        - RA-45
+        - RA-46
+        - RA-57bis
   - label: boucher
     synonyms: [bouchère, boucherie, boucher-charcutier, tripier, butcher]
     classes: [butchery, upper-limb-movements, loads-storage]
@@ -35,8 +58,17 @@ entries:
       RG-53: bovins, caprins, ovins, leurs viscères
       RA-49: bovins, caprins, ovins, leurs viscères
     main:
-      label: 'boucher, bouchère, boucherie : expositions principales'
-      tables: [RG-40, RG-57, RG-88, RG-92, RG-98, RA-16, RA-39, RA-51, RA-55, RA-57bis]
+      tables:
+        - RG-40
+        - RG-57
+        - RG-88
+        - RG-92
+        - RG-98
+        - RA-16
+        - RA-39
+        - RA-51
+        - RA-55
+        - RA-57bis
   - label: charcutier
     synonyms: [charcutière, charcuterie, salaison, salaisonnier, boyaudier]
     classes:
@@ -44,8 +76,17 @@ entries:
     links:
       RG-66bis: charcuterie
     main:
-      label: 'charcutier, charcutière, charcuterie : expositions principales'
-      tables: [RG-57, RG-66bis, RG-88, RG-92, RG-98, RA-39, RA-45, RA-51, RA-55, RA-57bis]
+      tables:
+        - RG-57
+        - RG-66bis
+        - RG-88
+        - RG-92
+        - RG-98
+        - RA-39
+        - RA-45
+        - RA-51
+        - RA-55
+        - RA-57bis
   - label: désosseur
     synonyms:
       [
@@ -59,8 +100,15 @@ entries:
       ]
     classes: [butchery, upper-limb-movements, loads-manufacturing, noise-food-processing]
     main:
-      label: 'désosseur, désosseuse, désossage : expositions principales'
-      tables: [RG-57, RG-88, RG-92, RG-98, RA-39, RA-51, RA-55, RA-57bis]
+      tables:
+        - RG-57
+        - RG-88
+        - RG-92
+        - RG-98
+        - RA-39
+        - RA-51
+        - RA-55
+        - RA-57bis
   - label: abattoir
     synonyms: [ouvrier d'abattoir, ouvrière d'abattoir, opérateur d'abattoir]
     classes: [slaughterhouses, ruminants, birds, upper-limb-movements]
@@ -73,8 +121,23 @@ entries:
         [travaux dans les abattoirs au contact des animaux, "abattoirs, chantiers d'équarrissage"]
       RA-46: l'abattage et l'éviscération des volailles
     main:
-      label: "abattoir, ouvrier d'abattoir, ouvrière d'abattoir, opérateur d'abattoir : expositions principales"
-      tables: [RG-24, RG-42, RG-53, RG-57, RG-88, RG-98, RA-6, RA-39, RA-46, RA-49, RA-51, RA-57bis]
+      tables:
+        - RG-24
+        - RG-42
+        - RG-53
+        - RG-57
+        - RG-88
+        - RG-98
+        - RA-6
+        - RA-39
+        - RA-46
+        - RA-49
+        - RA-51
+        - RA-57bis
+        - RG-92
+        - RG-19
+        - RA-55
+        - RA-5
   - label: abattage de volailles
     synonyms: [volailler, volaillère, découpe de volailles, accrocheur de volailles, plumage]
     classes: [birds, upper-limb-movements, allergenic-products]
@@ -93,14 +156,32 @@ entries:
       RA-51: volailleries
       RA-57bis: dans les abattoirs
     main:
-      label: 'abattage de volailles, volailler : expositions principales'
-      tables: [RG-42, RG-57, RG-87, RG-88, RA-39, RA-46, RA-51, RA-52]
+      tables:
+        - RG-42
+        - RG-57
+        - RG-87
+        - RG-88
+        - RA-39
+        - RA-46
+        - RA-51
+        - RA-52
   - label: équarrisseur
     synonyms: [équarrissage, knacker]
     classes: [slaughterhouses, ruminants, rabies-suspect-animals, upper-limb-movements]
     main:
-      label: 'équarrisseur, équarrissage : expositions principales'
-      tables: [RG-18, RG-19, RG-24, RG-40, RG-88, RG-98, RA-4, RA-5, RA-6, RA-16, RA-51, RA-57bis]
+      tables:
+        - RG-18
+        - RG-19
+        - RG-24
+        - RG-40
+        - RG-88
+        - RG-98
+        - RA-4
+        - RA-5
+        - RA-6
+        - RA-16
+        - RA-51
+        - RA-57bis
   - label: inspecteur des viandes
     synonyms: [technicien des services vétérinaires]
     classes: [butchery, ruminants, birds]
@@ -110,8 +191,15 @@ entries:
       RA-5: dans les abattoirs
       RA-55: [travaux d'inspection de viande de porc, 'boucheries, charcuteries, triperies']
     main:
-      label: 'inspecteur des viandes, technicien des services vétérinaires : expositions principales'
-      tables: [RG-24, RG-40, RG-53, RG-92, RA-6, RA-16, RA-49, RA-55]
+      tables:
+        - RG-24
+        - RG-40
+        - RG-53
+        - RG-92
+        - RA-6
+        - RA-16
+        - RA-49
+        - RA-55
   - label: fabrication de gélatine
     synonyms: [traitement des os]
     links:
@@ -129,8 +217,15 @@ entries:
       RG-40: contact avec des eaux contaminées
       RA-16: contact avec des eaux contaminées
     main:
-      label: 'poissonnier, poissonnière, poissonnerie : expositions principales'
-      tables: [RG-57, RG-66, RG-88, RG-98, RA-39, RA-45, RA-51, RA-57bis]
+      tables:
+        - RG-57
+        - RG-66
+        - RG-88
+        - RG-98
+        - RA-39
+        - RA-45
+        - RA-51
+        - RA-57bis
   - label: cuisinier
     synonyms:
       [
@@ -153,8 +248,17 @@ entries:
       RG-92: boyauderies, cuisines
       RA-55: boyauderies, cuisines
     main:
-      label: 'cuisinier, cuisinière, cuisine : expositions principales'
-      tables: [RG-57, RG-65, RG-66, RG-77, RG-88, RA-15, RA-39, RA-44, RA-45, RA-51]
+      tables:
+        - RG-57
+        - RG-65
+        - RG-66
+        - RG-77
+        - RG-88
+        - RA-15
+        - RA-39
+        - RA-44
+        - RA-45
+        - RA-51
   - label: restauration
     synonyms:
       [
@@ -171,8 +275,13 @@ entries:
       ]
     classes: [kitchens, dishwashing, food-allergens, cleaning-products, upper-limb-movements]
     main:
-      label: 'restauration, restaurant : expositions principales'
-      tables: [RG-57, RG-65, RG-77, RA-15, RA-39, RA-44]
+      tables:
+        - RG-57
+        - RG-65
+        - RG-77
+        - RA-15
+        - RA-39
+        - RA-44
   - label: agent de restauration collective
     synonyms:
       [
@@ -185,14 +294,28 @@ entries:
       ]
     classes: [kitchens, canteens, dishwashing, cleaning-products, upper-limb-movements]
     main:
-      label: 'agent de restauration collective, cantine, cantinière : expositions principales'
-      tables: [RG-45, RG-57, RG-65, RG-66, RG-77, RA-15, RA-33, RA-39, RA-44, RA-45]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-65
+        - RG-66
+        - RG-77
+        - RA-15
+        - RA-33
+        - RA-39
+        - RA-44
+        - RA-45
   - label: plongeur en restauration
     synonyms: [plonge, plongeuse en restauration, plongeur, dishwasher, plongeuse]
     classes: [dishwashing, canteens, cleaning-products, upper-limb-movements]
     main:
-      label: 'plongeur en restauration : expositions principales'
-      tables: [RG-57, RG-65, RG-77, RA-15, RA-39, RA-44]
+      tables:
+        - RG-57
+        - RG-65
+        - RG-77
+        - RA-15
+        - RA-39
+        - RA-44
   - label: serveur
     synonyms:
       [
@@ -231,9 +354,19 @@ entries:
       RA-51: produits alimentaires d'origine animale
       RA-55: travaux de l'industrie alimentaire
     main:
-      label: 'industrie agroalimentaire, ouvrier agroalimentaire, ouvrière agroalimentaire : expositions principales'
       tables:
-        [RG-42, RG-57, RG-65, RG-66, RG-88, RG-98, RA-39, RA-44, RA-45, RA-46, RA-51, RA-57bis]
+        - RG-42
+        - RG-57
+        - RG-65
+        - RG-66
+        - RG-88
+        - RG-98
+        - RA-39
+        - RA-44
+        - RA-45
+        - RA-46
+        - RA-51
+        - RA-57bis
   - label: conserverie
     synonyms: [ouvrier de conserverie, ouvrière de conserverie, cannery]
     classes: [upper-limb-movements, loads-manufacturing, sweet-fruit, food-allergens, sulphites]
@@ -246,8 +379,15 @@ entries:
       RA-46: emboîtage de conserves alimentaires
       RA-51: mise en conserve
     main:
-      label: 'conserverie, ouvrier de conserverie : expositions principales'
-      tables: [RG-42, RG-57, RG-77, RG-88, RA-15, RA-39, RA-46, RA-51]
+      tables:
+        - RG-42
+        - RG-57
+        - RG-77
+        - RG-88
+        - RA-15
+        - RA-39
+        - RA-46
+        - RA-51
   - label: fromager
     synonyms: [fromagère, fromagerie, affineur, affinage de fromages, cheesemaker]
     classes: [enzymes, upper-limb-movements, loads-storage]
@@ -266,8 +406,13 @@ entries:
           "manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits",
         ]
     main:
-      label: 'fromager, fromagère, fromagerie : expositions principales'
-      tables: [RG-57, RG-66bis, RG-98, RA-39, RA-45, RA-57bis]
+      tables:
+        - RG-57
+        - RG-66bis
+        - RG-98
+        - RA-39
+        - RA-45
+        - RA-57bis
   - label: laiterie
     synonyms: [ouvrier laitier, industrie laitière, dairy]
     classes: [disinfectants, upper-limb-movements, loads-manufacturing, noise-bottling]
@@ -280,8 +425,13 @@ entries:
       RA-15: laiteries
       RA-34: dans les laiteries et laboratoires de contrôle
     main:
-      label: 'laiterie, ouvrier laitier : expositions principales'
-      tables: [RG-24, RG-46, RG-57, RA-6, RA-15, RA-39]
+      tables:
+        - RG-24
+        - RG-46
+        - RG-57
+        - RA-6
+        - RA-15
+        - RA-39
   - label: brasseur
     synonyms: [brasseuse, brasserie, malteur, malterie, brewer]
     classes: [grain-dust, enzymes, noise-bottling, loads-storage]
@@ -292,8 +442,16 @@ entries:
       RA-5: les brasseries
       RA-15: les brasseries
     main:
-      label: 'brasseur, brasseuse, brasserie : expositions principales'
-      tables: [RG-19, RG-46, RG-66, RG-66bis, RG-98, RA-5, RA-15, RA-45, RA-57bis]
+      tables:
+        - RG-19
+        - RG-46
+        - RG-66
+        - RG-66bis
+        - RG-98
+        - RA-5
+        - RA-15
+        - RA-45
+        - RA-57bis
   - label: caviste
     synonyms:
       [ouvrier de chai, maître de chai, chai, cave viticole, vinification, œnologue, cellar worker]
@@ -302,8 +460,15 @@ entries:
       RG-19: les caves, les chais
       RA-5: les caves, les chais
     main:
-      label: 'caviste, ouvrier de chai : expositions principales'
-      tables: [RG-19, RG-57, RG-66, RG-98, RA-5, RA-39, RA-45, RA-57bis]
+      tables:
+        - RG-19
+        - RG-57
+        - RG-66
+        - RG-98
+        - RA-5
+        - RA-39
+        - RA-45
+        - RA-57bis
   - label: embouteillage
     synonyms: [embouteilleur, mise en bouteilles, bottling]
     classes: [noise-bottling, upper-limb-movements, loads-manufacturing]
@@ -349,8 +514,13 @@ entries:
       RA-5: fabriques d'aliments du bétail
       RA-26: vente d'aliments du bétail
     main:
-      label: "fabrication d'aliments du bétail, nutrition animale : expositions principales"
-      tables: [RG-42, RG-63, RG-66, RG-66bis, RA-45, RA-46]
+      tables:
+        - RG-42
+        - RG-63
+        - RG-66
+        - RG-66bis
+        - RA-45
+        - RA-46
   - label: saunier
     synonyms: [paludier, marais salant]
     classes: [upper-limb-movements, loads-farming]

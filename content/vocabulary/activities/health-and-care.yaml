@@ -17,8 +17,17 @@ entries:
         chlorpromazine-treatment,
       ]
     main:
-      label: 'soignant, soignante, personnel soignant, professionnel de santé, paramédical : expositions principales'
-      tables: [RG-45, RG-57, RG-76, RG-95, RG-98, RG-100, RA-33, RA-39, RA-44, RA-60]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-76
+        - RG-95
+        - RG-98
+        - RG-100
+        - RA-33
+        - RA-39
+        - RA-44
+        - RA-60
   - label: hôpital
     synonyms: [hôpitaux, CHU, centre hospitalier, hospital]
     classes:
@@ -38,8 +47,15 @@ entries:
     links:
       RG-89: salles d'opération et d'accouchement
     main:
-      label: 'hôpital, hôpitaux, CHU, centre hospitalier : expositions principales'
-      tables: [RG-40, RG-45, RG-57, RG-76, RG-98, RG-100, RA-33, RA-39]
+      tables:
+        - RG-40
+        - RG-45
+        - RG-57
+        - RG-76
+        - RG-98
+        - RG-100
+        - RA-33
+        - RA-39
   - label: clinique
     classes:
       [
@@ -58,8 +74,15 @@ entries:
     links:
       RG-89: salles d'opération et d'accouchement
     main:
-      label: 'clinique : expositions principales'
-      tables: [RG-40, RG-45, RG-57, RG-76, RG-98, RG-100, RA-33, RA-39]
+      tables:
+        - RG-40
+        - RG-45
+        - RG-57
+        - RG-76
+        - RG-98
+        - RG-100
+        - RA-33
+        - RA-39
   - label: établissement de santé
     synonyms: [milieu hospitalier, personnel hospitalier]
     classes:
@@ -79,8 +102,15 @@ entries:
     links:
       RG-89: salles d'opération et d'accouchement
     main:
-      label: 'établissement de santé, milieu hospitalier, personnel hospitalier : expositions principales'
-      tables: [RG-40, RG-45, RG-57, RG-76, RG-98, RG-100, RA-33, RA-39]
+      tables:
+        - RG-40
+        - RG-45
+        - RG-57
+        - RG-76
+        - RG-98
+        - RG-100
+        - RA-33
+        - RA-39
   - label: Ehpad
     synonyms: [maison de retraite, gériatrie, USLD, MARPA, nursing home]
     classes: [loads-patients, upper-limb-movements, latex-gloves, disinfectants]
@@ -94,14 +124,27 @@ entries:
       RA-33: travaux exposant aux produits biologiques d'origine humaine
       RA-60: hébergement et de services pour personnes âgées dépendantes
     main:
-      label: 'Ehpad, maison de retraite : expositions principales'
-      tables: [RG-45, RG-57, RG-76, RG-98, RG-100, RA-33, RA-39, RA-60]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-76
+        - RG-98
+        - RG-100
+        - RA-33
+        - RA-39
+        - RA-60
   - label: hospitalisation à domicile
     synonyms: [HAD]
     classes: [care-staff, loads-patients, upper-limb-movements, latex-gloves, disinfectants]
     main:
-      label: 'hospitalisation à domicile, HAD : expositions principales'
-      tables: [RG-45, RG-57, RG-76, RG-98, RG-100, RA-33, RA-39]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-76
+        - RG-98
+        - RG-100
+        - RA-33
+        - RA-39
   - label: soins à domicile
     synonyms: [SSIAD]
     classes:
@@ -115,8 +158,14 @@ entries:
         home-care-services,
       ]
     main:
-      label: 'soins à domicile, SSIAD : expositions principales'
-      tables: [RG-45, RG-57, RG-98, RG-100, RA-33, RA-39, RA-60]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-98
+        - RG-100
+        - RA-33
+        - RA-39
+        - RA-60
   - label: infirmier libéral
     synonyms: [infirmière libérale, infirmier à domicile, infirmière à domicile]
     classes:
@@ -130,8 +179,14 @@ entries:
         home-care-services,
       ]
     main:
-      label: 'infirmier libéral, infirmière libérale, infirmier à domicile, infirmière à domicile : expositions principales'
-      tables: [RG-45, RG-57, RG-98, RG-100, RA-33, RA-39, RA-60]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-98
+        - RG-100
+        - RA-33
+        - RA-39
+        - RA-60
   - label: infirmier
     synonyms: [infirmière, IDE, infirmier diplômé d'État, nurse]
     classes:
@@ -147,8 +202,17 @@ entries:
         chlorpromazine-treatment,
       ]
     main:
-      label: "infirmier, infirmière, IDE, infirmier diplômé d'État : expositions principales"
-      tables: [RG-45, RG-57, RG-76, RG-95, RG-98, RG-100, RA-33, RA-39, RA-44, RA-60]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-76
+        - RG-95
+        - RG-98
+        - RG-100
+        - RA-33
+        - RA-39
+        - RA-44
+        - RA-60
   - label: aide-soignant
     synonyms: [aide-soignante, care assistant, nursing assistant]
     classes:
@@ -165,8 +229,17 @@ entries:
       RG-55: élimination des selles contaminantes
       RA-38: contact de malades atteints de poliomyélite
     main:
-      label: 'aide-soignant, aide-soignante : expositions principales'
-      tables: [RG-45, RG-57, RG-76, RG-95, RG-98, RG-100, RA-33, RA-39, RA-44, RA-60]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-76
+        - RG-95
+        - RG-98
+        - RG-100
+        - RA-33
+        - RA-39
+        - RA-44
+        - RA-60
   - label: agent de service hospitalier
     synonyms: [ASH, agente de service hospitalier, ASHQ, hospital cleaner]
     classes:
@@ -180,8 +253,18 @@ entries:
         latex-gloves,
       ]
     main:
-      label: 'agent de service hospitalier, ASH, agente de service hospitalier, ASHQ : expositions principales'
-      tables: [RG-45, RG-57, RG-65, RG-66, RG-76, RG-100, RA-33, RA-39, RA-44, RA-45, RA-60]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-65
+        - RG-66
+        - RG-76
+        - RG-100
+        - RA-33
+        - RA-39
+        - RA-44
+        - RA-45
+        - RA-60
   - label: agent de bionettoyage
     synonyms: [bionettoyage, agent hospitalier, agent de service intérieur]
     classes:
@@ -195,14 +278,30 @@ entries:
         latex-gloves,
       ]
     main:
-      label: 'agent de bionettoyage, agent hospitalier, agent de service intérieur : expositions principales'
-      tables: [RG-45, RG-57, RG-65, RG-66, RG-76, RG-100, RA-33, RA-39, RA-44, RA-45, RA-60]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-65
+        - RG-66
+        - RG-76
+        - RG-100
+        - RA-33
+        - RA-39
+        - RA-44
+        - RA-45
+        - RA-60
   - label: brancardier
     synonyms: [brancardière, brancardage, hospital porter]
     classes: [care-staff, loads-stretchers, upper-limb-movements]
     main:
-      label: 'brancardier, brancardière : expositions principales'
-      tables: [RG-45, RG-57, RG-76, RG-98, RG-100, RA-33, RA-39]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-76
+        - RG-98
+        - RG-100
+        - RA-33
+        - RA-39
   - label: ambulancier
     synonyms:
       [
@@ -221,14 +320,24 @@ entries:
       RG-100: transport et d'accompagnement des malades
       RA-33: travaux exposant aux produits biologiques d'origine humaine
     main:
-      label: 'ambulancier, ambulancière : expositions principales'
-      tables: [RG-45, RG-57, RG-98, RG-100, RA-33, RA-39]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-98
+        - RG-100
+        - RA-33
+        - RA-39
   - label: médecin
     synonyms: [docteur, praticien hospitalier, interne en médecine, physician, doctor]
     classes: [care-staff, residential-care-staff, infectious-patient-care, latex-gloves]
     main:
-      label: 'médecin, docteur : expositions principales'
-      tables: [RG-40, RG-45, RG-76, RG-100, RA-33, RA-60]
+      tables:
+        - RG-40
+        - RG-45
+        - RG-76
+        - RG-100
+        - RA-33
+        - RA-60
   - label: médecin spécialiste
     synonyms:
       [
@@ -247,14 +356,23 @@ entries:
       ]
     classes: [care-staff, residential-care-staff, infectious-patient-care, latex-gloves]
     main:
-      label: 'médecin spécialiste : expositions principales'
-      tables: [RG-40, RG-45, RG-76, RG-100, RA-33, RA-60]
+      tables:
+        - RG-40
+        - RG-45
+        - RG-76
+        - RG-100
+        - RA-33
+        - RA-60
   - label: urgentiste
     synonyms: [urgences, SAMU, SMUR, réanimation, réanimateur]
     classes: [care-staff, loads-patients, latex-gloves, disinfectants]
     main:
-      label: 'urgentiste, urgences : expositions principales'
-      tables: [RG-40, RG-45, RG-76, RG-100, RA-33]
+      tables:
+        - RG-40
+        - RG-45
+        - RG-76
+        - RG-100
+        - RA-33
   - label: chirurgien
     synonyms: [chirurgienne, surgeon]
     classes: [care-staff, latex-gloves, disinfectants, medical-radiation, hand-movements]
@@ -262,8 +380,15 @@ entries:
       RG-82: chirurgie orthopédique
       RG-89: salles d'opération
     main:
-      label: 'chirurgien, chirurgienne : expositions principales'
-      tables: [RG-6, RG-45, RG-76, RG-95, RG-100, RA-20, RA-33, RA-44]
+      tables:
+        - RG-6
+        - RG-45
+        - RG-76
+        - RG-95
+        - RG-100
+        - RA-20
+        - RA-33
+        - RA-44
   - label: bloc opératoire
     synonyms: [IBODE, infirmier de bloc, infirmière de bloc, instrumentiste, operating theatre]
     classes:
@@ -279,8 +404,17 @@ entries:
       RG-82: chirurgie orthopédique
       RG-89: salles d'opération
     main:
-      label: 'bloc opératoire, IBODE, infirmier de bloc, infirmière de bloc, instrumentiste : expositions principales'
-      tables: [RG-6, RG-45, RG-57, RG-76, RG-89, RG-95, RA-20, RA-33, RA-39, RA-44]
+      tables:
+        - RG-6
+        - RG-45
+        - RG-57
+        - RG-76
+        - RG-89
+        - RG-95
+        - RA-20
+        - RA-33
+        - RA-39
+        - RA-44
   - label: chirurgie
     synonyms: [service de chirurgie]
     classes:
@@ -296,36 +430,66 @@ entries:
       RG-82: chirurgie orthopédique
       RG-89: salles d'opération
     main:
-      label: 'chirurgie, service de chirurgie : expositions principales'
-      tables: [RG-6, RG-45, RG-57, RG-76, RG-89, RG-95, RA-20, RA-33, RA-39, RA-44]
+      tables:
+        - RG-6
+        - RG-45
+        - RG-57
+        - RG-76
+        - RG-89
+        - RG-95
+        - RA-20
+        - RA-33
+        - RA-39
+        - RA-44
   - label: anesthésiste
     synonyms: [IADE, infirmier anesthésiste, infirmière anesthésiste, anaesthetist]
     classes: [care-staff, latex-gloves, disinfectants]
     links:
       RG-89: activités exposant à l'halothane
     main:
-      label: 'anesthésiste, IADE : expositions principales'
-      tables: [RG-45, RG-76, RG-89, RG-95, RG-100, RA-33, RA-44]
+      tables:
+        - RG-45
+        - RG-76
+        - RG-89
+        - RG-95
+        - RG-100
+        - RA-33
+        - RA-44
   - label: sage-femme
     synonyms: [maternité, maïeuticien, obstétricien, midwife]
     classes: [care-staff, latex-gloves, disinfectants, loads-patients, upper-limb-movements]
     links:
       RG-89: salles d'opération et d'accouchement
     main:
-      label: 'sage-femme, maternité, maïeuticien, obstétricien : expositions principales'
-      tables: [RG-45, RG-57, RG-76, RG-95, RG-98, RG-100, RA-33, RA-39, RA-44]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-76
+        - RG-95
+        - RG-98
+        - RG-100
+        - RA-33
+        - RA-39
+        - RA-44
   - label: psychiatrie
     synonyms: [infirmier psychiatrique, infirmière psychiatrique]
     classes: [care-staff, chlorpromazine-treatment, loads-patients]
     main:
-      label: 'psychiatrie, infirmier psychiatrique : expositions principales'
-      tables: [RG-38, RG-45, RG-76, RG-100, RA-33]
+      tables:
+        - RG-38
+        - RG-45
+        - RG-76
+        - RG-100
+        - RA-33
   - label: dialyse
     synonyms: [hémodialyse]
     classes: [care-staff, latex-gloves, disinfectants, formaldehyde-disinfection, loads-patients]
     main:
-      label: 'dialyse, hémodialyse : expositions principales'
-      tables: [RG-45, RG-76, RG-100, RA-33]
+      tables:
+        - RG-45
+        - RG-76
+        - RG-100
+        - RA-33
   - label: endoscopie
     synonyms: [désinfection des endoscopes]
     classes: [care-staff, latex-gloves, allergenic-products]
@@ -333,8 +497,14 @@ entries:
       RG-65: glutaraldéhyde
       RG-66: glutaraldéhyde
     main:
-      label: 'endoscopie : expositions principales'
-      tables: [RG-45, RG-65, RG-66, RG-76, RA-33, RA-44, RA-45]
+      tables:
+        - RG-45
+        - RG-65
+        - RG-66
+        - RG-76
+        - RA-33
+        - RA-44
+        - RA-45
   - label: agent de stérilisation
     synonyms: [stérilisation, agente de stérilisation]
     classes:
@@ -354,8 +524,16 @@ entries:
           travaux de désinfection et de stérilisation,
         ]
     main:
-      label: 'agent de stérilisation : expositions principales'
-      tables: [RG-45, RG-57, RG-65, RG-66, RG-76, RA-33, RA-39, RA-44, RA-45]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-65
+        - RG-66
+        - RG-76
+        - RA-33
+        - RA-39
+        - RA-44
+        - RA-45
   - label: kinésithérapeute
     synonyms:
       [
@@ -371,8 +549,13 @@ entries:
       RG-45: actes de soins
       RG-46: les établissements de rééducation
     main:
-      label: 'kinésithérapeute, masseur-kinésithérapeute : expositions principales'
-      tables: [RG-57, RG-76, RG-98, RG-100, RA-39, RA-60]
+      tables:
+        - RG-57
+        - RG-76
+        - RG-98
+        - RG-100
+        - RA-39
+        - RA-60
   - label: ergothérapeute
     synonyms: [psychomotricien, psychomotricienne, occupational therapist]
     classes: [allied-health-staff, loads-patients]
@@ -387,8 +570,13 @@ entries:
     classes:
       [outpatient-care-staff, latex-gloves, disinfectants, methyl-methacrylate, repeated-gripping]
     main:
-      label: 'pédicure-podologue : expositions principales'
-      tables: [RG-45, RG-57, RG-65, RA-33, RA-39, RA-44]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-65
+        - RA-33
+        - RA-39
+        - RA-44
   - label: ophtalmologiste
     synonyms: [orthoptiste, ophtalmologue, ophtalmologie]
     links:
@@ -397,8 +585,8 @@ entries:
       RG-80: personnel de soins et assimilé
       RG-100: personnel de soins et assimilé
     main:
-      label: 'ophtalmologiste, orthoptiste : expositions principales'
-      tables: [RG-80]
+      tables:
+        - RG-80
   - label: opticien
     synonyms: [opticienne, lunetier, optician]
     classes: [hand-movements]
@@ -418,8 +606,12 @@ entries:
         repeated-gripping,
       ]
     main:
-      label: 'orthoprothésiste : expositions principales'
-      tables: [RG-57, RG-62, RG-82, RA-39, RA-43]
+      tables:
+        - RG-57
+        - RG-62
+        - RG-82
+        - RA-39
+        - RA-43
   - label: dentiste
     synonyms: [chirurgien-dentiste, cabinet dentaire, orthodontiste, stomatologue, dentist]
     classes:
@@ -436,8 +628,17 @@ entries:
       RA-12: manipulation du mercure, de ses amalgames
       RA-20: travaux effectués dans les services médicaux
     main:
-      label: 'dentiste, chirurgien-dentiste, cabinet dentaire : expositions principales'
-      tables: [RG-6, RG-45, RG-57, RG-65, RG-82, RG-95, RA-20, RA-33, RA-39, RA-44]
+      tables:
+        - RG-6
+        - RG-45
+        - RG-57
+        - RG-65
+        - RG-82
+        - RG-95
+        - RA-20
+        - RA-33
+        - RA-39
+        - RA-44
   - label: assistante dentaire
     synonyms: [assistant dentaire, aide dentaire, dental assistant]
     classes:
@@ -447,8 +648,17 @@ entries:
       RG-6: cabinets dentaires
       RA-12: manipulation du mercure, de ses amalgames
     main:
-      label: 'assistante dentaire, assistant dentaire : expositions principales'
-      tables: [RG-45, RG-57, RG-65, RG-66, RG-82, RG-95, RA-33, RA-39, RA-44, RA-45]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-65
+        - RG-66
+        - RG-82
+        - RG-95
+        - RA-33
+        - RA-39
+        - RA-44
+        - RA-45
   - label: prothésiste dentaire
     synonyms: [laboratoire dentaire, dental technician]
     classes:
@@ -458,8 +668,15 @@ entries:
       RG-69: travaux de meulage et de polissage
       RG-70bis: transformations des super-alliages à base cobalt
     main:
-      label: 'prothésiste dentaire, laboratoire dentaire : expositions principales'
-      tables: [RG-25, RG-33, RG-57, RG-65, RG-70, RG-82, RA-39, RA-44]
+      tables:
+        - RG-25
+        - RG-33
+        - RG-57
+        - RG-65
+        - RG-70
+        - RG-82
+        - RA-39
+        - RA-44
   - label: manipulateur radio
     synonyms:
       [
@@ -473,8 +690,12 @@ entries:
       ]
     classes: [medical-radiation, care-staff, loads-patients, upper-limb-movements]
     main:
-      label: 'manipulateur radio, manipulatrice radio : expositions principales'
-      tables: [RG-6, RG-57, RG-98, RA-20, RA-39]
+      tables:
+        - RG-6
+        - RG-57
+        - RG-98
+        - RA-20
+        - RA-39
   - label: radiologue
     synonyms:
       [
@@ -487,8 +708,9 @@ entries:
       ]
     classes: [medical-radiation, care-staff]
     main:
-      label: 'radiologue, radiologie : expositions principales'
-      tables: [RG-6, RA-20]
+      tables:
+        - RG-6
+        - RA-20
   - label: pharmacien
     synonyms:
       [
@@ -504,8 +726,11 @@ entries:
       RG-66: de médicaments et de leurs précurseurs
       RG-100: pharmacies d'officine
     main:
-      label: 'pharmacien, pharmacienne : expositions principales'
-      tables: [RG-41, RG-66, RG-100, RA-45]
+      tables:
+        - RG-41
+        - RG-66
+        - RG-100
+        - RA-45
   - label: technicien de laboratoire
     synonyms: [technicienne de laboratoire, laborantin, laborantine, laboratory technician]
     classes:
@@ -523,14 +748,28 @@ entries:
       RA-19: réactif de laboratoire
       RA-28bis: travaux dans les laboratoires
     main:
-      label: 'technicien de laboratoire, technicienne de laboratoire, laborantin, laborantine : expositions principales'
-      tables: [RG-40, RG-43, RG-45, RG-57, RG-76, RG-84, RA-28, RA-33, RA-39, RA-48]
+      tables:
+        - RG-40
+        - RG-43
+        - RG-45
+        - RG-57
+        - RG-76
+        - RG-84
+        - RA-28
+        - RA-33
+        - RA-39
+        - RA-48
   - label: laboratoire d'analyses médicales
     synonyms: [biologiste médical, biologie médicale]
     classes: [medical-laboratory, microbiology-laboratory, latex-gloves]
     main:
-      label: "laboratoire d'analyses médicales, biologiste médical, biologie médicale : expositions principales"
-      tables: [RG-40, RG-45, RG-55, RG-76, RG-100, RA-33]
+      tables:
+        - RG-40
+        - RG-45
+        - RG-55
+        - RG-76
+        - RG-100
+        - RA-33
   - label: microbiologiste
     synonyms: [bactériologiste, virologue, parasitologue, microbiologie]
     classes: [medical-laboratory, microbiology-laboratory]
@@ -538,28 +777,40 @@ entries:
       RG-56: laboratoire de diagnostic de la rage
       RG-96: le personnel de laboratoire
     main:
-      label: 'microbiologiste, bactériologiste : expositions principales'
-      tables: [RG-19, RG-40, RG-45, RG-55, RG-76, RA-33]
+      tables:
+        - RG-19
+        - RG-40
+        - RG-45
+        - RG-55
+        - RG-76
+        - RA-33
   - label: préleveur
     synonyms: [préleveuse, prise de sang, transfusion sanguine, phlebotomist]
     classes: [medical-laboratory, latex-gloves]
     main:
-      label: 'préleveur, préleveuse : expositions principales'
-      tables: [RG-45, RA-33]
+      tables:
+        - RG-45
+        - RA-33
   - label: coursier de laboratoire
     synonyms: [transport de prélèvements]
     links:
       RG-55: transport avec manipulation de produits pathologiques
   - label: anatomopathologiste
-    synonyms: [anapath, anatomie pathologique, histologie, cytotechnicien, pathologist]
+    synonyms:
+      [anapath, anatomie pathologique, histologie, cytotechnicien, pathologist, anatomopathologie]
     classes: [formaldehyde-fixation, medical-laboratory, laboratory-solvents]
     links:
       RG-4bis: emplois divers du benzène, du toluène et des xylènes
       RG-82: histologie osseuse
       RA-28bis: travaux dans les laboratoires
     main:
-      label: 'anatomopathologiste, anapath : expositions principales'
-      tables: [RG-43, RG-43bis, RG-45, RA-28, RA-28bis, RA-33]
+      tables:
+        - RG-43
+        - RG-43bis
+        - RG-45
+        - RA-28
+        - RA-28bis
+        - RA-33
   - label: chercheur en biologie
     synonyms:
       [
@@ -576,8 +827,14 @@ entries:
       RA-20: dans les laboratoires
       RA-28bis: dans les laboratoires
     main:
-      label: 'chercheur en biologie, laboratoire de recherche : expositions principales'
-      tables: [RG-6, RG-43, RG-84, RG-85, RA-20, RA-28, RA-48]
+      tables:
+        - RG-6
+        - RG-43
+        - RG-84
+        - RG-85
+        - RA-20
+        - RA-28
+        - RA-48
   - label: secrétaire médicale
     synonyms:
       [secrétaire médical, assistante médicale, agent administratif hospitalier, medical secretary]
@@ -614,14 +871,24 @@ entries:
     classes:
       [home-care-services, loads-patients, upper-limb-movements, cleaning-products, latex-gloves]
     main:
-      label: 'aide à domicile, auxiliaire de vie : expositions principales'
-      tables: [RG-57, RG-98, RG-100, RA-39, RA-60]
+      tables:
+        - RG-57
+        - RG-98
+        - RG-100
+        - RA-39
+        - RA-60
   - label: accompagnant éducatif et social
     synonyms: [aide médico-psychologique, AMP, accompagnante éducative et sociale]
     classes: [care-staff, residential-care-staff, childcare, loads-patients, upper-limb-movements]
     main:
-      label: 'accompagnant éducatif et social, aide médico-psychologique, AMP : expositions principales'
-      tables: [RG-45, RG-57, RG-98, RG-100, RA-33, RA-39, RA-60]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-98
+        - RG-100
+        - RA-33
+        - RA-39
+        - RA-60
   - label: éducateur spécialisé
     synonyms: [éducatrice spécialisée, moniteur-éducateur, monitrice-éducatrice]
     classes: [childcare]
@@ -644,8 +911,15 @@ entries:
     synonyms: [auxiliaire puéricultrice]
     classes: [care-staff, childcare, loads-patients, upper-limb-movements, kneeling, disinfectants]
     main:
-      label: 'auxiliaire de puériculture, auxiliaire puéricultrice : expositions principales'
-      tables: [RG-45, RG-57, RG-76, RG-79, RG-98, RA-33, RA-39, RA-53]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-76
+        - RG-79
+        - RG-98
+        - RA-33
+        - RA-39
+        - RA-53
   - label: crèche
     synonyms:
       [
@@ -660,8 +934,12 @@ entries:
       ]
     classes: [childcare, upper-limb-movements, kneeling, cleaning-products]
     main:
-      label: 'crèche, petite enfance : expositions principales'
-      tables: [RG-45, RG-57, RG-79, RA-39, RA-53]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-79
+        - RA-39
+        - RA-53
   - label: assistante maternelle
     synonyms: [assistant maternel, nourrice, nounou, garde d'enfants, childminder]
     classes: [upper-limb-movements, kneeling]
@@ -670,21 +948,33 @@ entries:
       [agent des écoles maternelles, ASEM, agent territorial spécialisé des écoles maternelles]
     classes: [childcare, upper-limb-movements, kneeling, cleaning-products]
     main:
-      label: 'ATSEM, agent des écoles maternelles : expositions principales'
-      tables: [RG-57, RG-79, RA-39, RA-53]
+      tables:
+        - RG-57
+        - RG-79
+        - RA-39
+        - RA-53
   - label: agent thermal
     synonyms:
       [hydrothérapeute, station thermale, thermalisme, thalassothérapie, balnéothérapie, spa]
     classes: [swimming-pools, upper-limb-movements, disinfectants]
     main:
-      label: 'agent thermal, hydrothérapeute : expositions principales'
-      tables: [RG-45, RG-46, RG-57, RA-15, RA-39]
+      tables:
+        - RG-45
+        - RG-46
+        - RG-57
+        - RA-15
+        - RA-39
   - label: thanatopracteur
     synonyms: [thanatopractrice, thanatopraxie, embaumeur, embalmer]
     classes: [mortuary-care, formaldehyde-fixation, loads-funerals, latex-gloves, disinfectants]
     main:
-      label: 'thanatopracteur, thanatopractrice, thanatopraxie : expositions principales'
-      tables: [RG-43, RG-43bis, RG-45, RG-98, RA-28, RA-33]
+      tables:
+        - RG-43
+        - RG-43bis
+        - RG-45
+        - RG-98
+        - RA-28
+        - RA-33
   - label: agent de chambre mortuaire
     synonyms: [morgue, médecin légiste, autopsie]
     classes: [mortuary-care, formaldehyde-fixation, loads-funerals, latex-gloves]
@@ -692,8 +982,13 @@ entries:
       RG-40: personnel de soins et assimilé
       RG-76: personnel de soins et assimilé
     main:
-      label: 'agent de chambre mortuaire, morgue : expositions principales'
-      tables: [RG-40, RG-43, RG-45, RG-76, RA-28, RA-33]
+      tables:
+        - RG-40
+        - RG-43
+        - RG-45
+        - RG-76
+        - RA-28
+        - RA-33
   - label: agent funéraire
     synonyms: [pompes funèbres, porteur funéraire, croque-mort, undertaker, agent de crématorium]
     classes: [mortuary-care, loads-funerals, raised-arms]
@@ -704,8 +999,15 @@ entries:
     synonyms: [puériculteur, pédiatrie, néonatologie]
     classes: [care-staff, childcare, upper-limb-movements, latex-gloves, disinfectants, antibiotics]
     main:
-      label: 'puéricultrice, puériculteur, pédiatrie, néonatologie : expositions principales'
-      tables: [RG-45, RG-57, RG-76, RG-95, RG-100, RA-33, RA-39, RA-44]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-76
+        - RG-95
+        - RG-100
+        - RA-33
+        - RA-39
+        - RA-44
   - label: médecin généraliste
     synonyms: [cabinet médical, maison de santé, centre de santé, general practitioner]
     classes: [outpatient-care-staff, latex-gloves]

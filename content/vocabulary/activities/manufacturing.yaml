@@ -31,15 +31,19 @@ entries:
     synonyms: [monteuse-assembleuse, assembleur, agent de montage, assemblage, assembler]
     classes: [upper-limb-movements, nailers]
     main:
-      label: 'monteur-assembleur : expositions principales'
-      tables: [RG-57, RA-39]
+      tables:
+        - RG-57
+        - RA-39
   - label: agent de conditionnement
     synonyms:
       [conditionneuse, conditionneur, emballeur, emballeuse, emballage, mise en carton, packer]
     classes: [upper-limb-movements, loads-manufacturing, heated-plastics]
     main:
-      label: 'agent de conditionnement, conditionneuse : expositions principales'
-      tables: [RG-57, RG-98, RA-39, RA-57bis]
+      tables:
+        - RG-57
+        - RG-98
+        - RA-39
+        - RA-57bis
   - label: industrie chimique
     synonyms: [opérateur de la chimie, usine chimique, ouvrier de la chimie, chemical industry]
     classes: [laboratory-solvents, amine-hardeners, asbestos-maintenance]
@@ -77,8 +81,13 @@ entries:
       RA-19: production, transport et utilisation du benzène
       RA-21: préparation, emploi, manipulation des agents nocifs
     main:
-      label: 'industrie chimique, opérateur de la chimie, usine chimique, ouvrier de la chimie : expositions principales'
-      tables: [RG-4, RG-15ter, RG-30, RG-65, RG-66, RG-84]
+      tables:
+        - RG-4
+        - RG-15ter
+        - RG-30
+        - RG-65
+        - RG-66
+        - RG-84
   - label: chimiste
     synonyms:
       [technicien chimiste, technicienne chimiste, aide-chimiste, laboratoire de chimie, chemist]
@@ -95,8 +104,13 @@ entries:
       RA-19: réactif de laboratoire
       RA-21: préparation, emploi, manipulation des agents nocifs
     main:
-      label: 'chimiste, technicien chimiste, technicienne chimiste, aide-chimiste, laboratoire de chimie : expositions principales'
-      tables: [RG-4, RG-12, RG-84, RA-19, RA-21, RA-48]
+      tables:
+        - RG-4
+        - RG-12
+        - RG-84
+        - RA-19
+        - RA-21
+        - RA-48
   - label: raffinerie
     synonyms: [pétrochimie, raffineur, raffinage du pétrole, industrie pétrolière, refinery]
     classes: [petrol-handling, asbestos-maintenance, noise-compressors]
@@ -109,8 +123,12 @@ entries:
       RG-36bis: contact cutané avec des résidus de craquage
       RG-99: raffinage de certaines coupes pétrolières
     main:
-      label: 'raffinerie, pétrochimie : expositions principales'
-      tables: [RG-4, RG-30, RG-30bis, RG-36bis, RG-99]
+      tables:
+        - RG-4
+        - RG-30
+        - RG-30bis
+        - RG-36bis
+        - RG-99
   - label: emplissage de bouteilles de gaz
     synonyms: [centre emplisseur, installateur GPL]
     links:
@@ -136,8 +154,11 @@ entries:
       RG-66: préparation et mise en œuvre de colorants
       RG-75: pigments contenant du sélénium
     main:
-      label: 'fabrication de colorants, fabrication de pigments : expositions principales'
-      tables: [RG-13, RG-15, RG-15bis, RG-15ter]
+      tables:
+        - RG-13
+        - RG-15
+        - RG-15bis
+        - RG-15ter
   - label: fabrication de peintures
     synonyms: [fabrication d'encres, fabrication de vernis, fabrication de colles]
     classes:
@@ -154,8 +175,16 @@ entries:
       RG-25: dans certaines peintures
       RG-66: anhydrides d'acides volatils
     main:
-      label: "fabrication de peintures, fabrication d'encres, fabrication de vernis, fabrication de colles : expositions principales"
-      tables: [RG-4, RG-15ter, RG-51, RG-62, RG-84, RA-19, RA-43, RA-44, RA-48]
+      tables:
+        - RG-4
+        - RG-15ter
+        - RG-51
+        - RG-62
+        - RG-84
+        - RA-19
+        - RA-43
+        - RA-44
+        - RA-48
   - label: fabrication de pesticides
     synonyms: [industrie phytosanitaire, agrochimie]
     classes: [pesticide-use]
@@ -172,8 +201,11 @@ entries:
           la manipulation ou l'emploi de ces produits,
         ]
     main:
-      label: 'fabrication de pesticides : expositions principales'
-      tables: [RG-102, RA-58, RA-59, RA-61]
+      tables:
+        - RG-102
+        - RA-58
+        - RA-59
+        - RA-61
   - label: fabrication d'engrais
     synonyms: [usine d'engrais]
     links:
@@ -190,8 +222,9 @@ entries:
       RG-66: fabrication et utilisation de tétrazène
       RG-72: dans l'industrie des explosifs
     main:
-      label: "fabrication d'explosifs : expositions principales"
-      tables: [RG-13, RG-72]
+      tables:
+        - RG-13
+        - RG-72
   - label: fabrication d'allumettes
     synonyms: [allumettier]
     links:
@@ -203,8 +236,10 @@ entries:
       RG-63: fabrication et conditionnement de détergents
       RG-66bis: détergents et de lessives
     main:
-      label: 'fabrication de détergents : expositions principales'
-      tables: [RG-63, RG-66, RA-45]
+      tables:
+        - RG-63
+        - RG-66
+        - RA-45
   - label: électrolyse du chlorure de sodium
     synonyms: [production de chlore]
     links:
@@ -233,8 +268,17 @@ entries:
       RG-65: phénothiazines
       RG-66: de médicaments et de leurs précurseurs
     main:
-      label: 'industrie pharmaceutique, fabrication de médicaments : expositions principales'
-      tables: [RG-41, RG-57, RG-63, RG-65, RG-66, RG-84, RA-39, RA-44, RA-45, RA-48]
+      tables:
+        - RG-41
+        - RG-57
+        - RG-63
+        - RG-65
+        - RG-66
+        - RG-84
+        - RA-39
+        - RA-44
+        - RA-45
+        - RA-48
   - label: industrie cosmétique
     synonyms: [fabrication de cosmétiques]
     classes: [laboratory-solvents, allergenic-products]
@@ -245,8 +289,11 @@ entries:
       RG-66: persulfates alcalins
       RG-75: industries de cosmétologie
     main:
-      label: 'industrie cosmétique : expositions principales'
-      tables: [RG-65, RG-84, RA-44, RA-48]
+      tables:
+        - RG-65
+        - RG-84
+        - RA-44
+        - RA-48
   - label: parfumeur
     synonyms: [parfumerie]
     classes: [laboratory-solvents, allergenic-products]
@@ -268,8 +315,13 @@ entries:
       RG-36: huiles de démoulage
       RG-43: fabrication de matières plastiques à base de formol
     main:
-      label: 'plasturgiste, plasturgie : expositions principales'
-      tables: [RG-42, RG-57, RG-66, RA-39, RA-45, RA-46]
+      tables:
+        - RG-42
+        - RG-57
+        - RG-66
+        - RA-39
+        - RA-45
+        - RA-46
   - label: stratifieur
     synonyms:
       [stratifieuse, stratification, mouleur composites, drapeur, construction nautique, laminator]
@@ -281,8 +333,13 @@ entries:
       RG-66: styrène
       RA-46: usinage des matières plastiques
     main:
-      label: 'stratifieur, stratifieuse : expositions principales'
-      tables: [RG-51, RG-57, RG-66, RG-84, RA-39, RA-48]
+      tables:
+        - RG-51
+        - RG-57
+        - RG-66
+        - RG-84
+        - RA-39
+        - RA-48
   - label: industrie du caoutchouc
     synonyms: [caoutchoutier, fabrication de pneus, rubber worker]
     classes:
@@ -308,8 +365,13 @@ entries:
       RG-95: production et traitement du latex naturel
       RG-99: industrie des caoutchoucs synthétiques
     main:
-      label: 'industrie du caoutchouc, caoutchoutier, fabrication de pneus : expositions principales'
-      tables: [RG-4, RG-15ter, RG-42, RG-57, RG-65, RG-95]
+      tables:
+        - RG-4
+        - RG-15ter
+        - RG-42
+        - RG-57
+        - RG-65
+        - RG-95
   - label: vulcanisation
     synonyms: [vulcaniseur, rechapage]
     classes:
@@ -335,14 +397,20 @@ entries:
       RG-95: production et traitement du latex naturel
       RG-99: industrie des caoutchoucs synthétiques
     main:
-      label: 'vulcanisation, vulcaniseur, rechapage : expositions principales'
-      tables: [RG-4, RG-15ter, RG-42, RG-57, RG-65, RG-95]
+      tables:
+        - RG-4
+        - RG-15ter
+        - RG-42
+        - RG-57
+        - RG-65
+        - RG-95
   - label: fabrication de mousses
     synonyms: [mousseur, injection de mousse]
     classes: [polyurethane-foams, amine-hardeners]
     main:
-      label: 'fabrication de mousses : expositions principales'
-      tables: [RG-62, RA-43]
+      tables:
+        - RG-62
+        - RA-43
   - label: fabrication de viscose
     synonyms: [textiles artificiels, fabrication de rayonne]
     links:
@@ -356,8 +424,11 @@ entries:
       RG-61: fabrication d'accumulateurs
       RG-61bis: fabrication d'accumulateurs
     main:
-      label: 'fabrication de batteries : expositions principales'
-      tables: [RG-1, RG-61, RG-61bis, RA-18]
+      tables:
+        - RG-1
+        - RG-61
+        - RG-61bis
+        - RA-18
   - label: recyclage de batteries
     synonyms: [recyclage de piles, recyclage électronique, DEEE]
     classes: [lead-recycling, cadmium-recycling]
@@ -393,8 +464,13 @@ entries:
         upper-limb-movements,
       ]
     main:
-      label: 'électronicien, électronicienne, câbleur : expositions principales'
-      tables: [RG-57, RG-65, RG-66, RA-39, RA-44, RA-45]
+      tables:
+        - RG-57
+        - RG-65
+        - RG-66
+        - RA-39
+        - RA-44
+        - RA-45
   - label: câbleur d'armoires
     classes: [upper-limb-movements]
   - label: microélectronique
@@ -415,8 +491,11 @@ entries:
         upper-limb-movements,
       ]
     main:
-      label: 'bobinier : expositions principales'
-      tables: [RG-51, RG-57, RA-39, RA-44]
+      tables:
+        - RG-51
+        - RG-57
+        - RA-39
+        - RA-44
   - label: entretien de transformateurs
     synonyms: [fabrication de condensateurs]
     links:
@@ -441,14 +520,19 @@ entries:
     links:
       RG-21: détartrage des chaudières
     main:
-      label: 'centrale thermique, chaufferie : expositions principales'
-      tables: [RG-16bis, RG-30, RG-30bis, RG-42]
+      tables:
+        - RG-16bis
+        - RG-30
+        - RG-30bis
+        - RG-42
   - label: gazier
     synonyms: [technicien gaz, agent de réseau de gaz]
     classes: [utility-lines, trenches, jackhammers, asbestos-maintenance, kneeling]
     main:
-      label: 'gazier : expositions principales'
-      tables: [RG-30, RG-57, RG-79]
+      tables:
+        - RG-30
+        - RG-57
+        - RG-79
   - label: papetier
     synonyms: [papetière, papeterie, industrie papetière, fabrication du papier, paper mill]
     classes: [asbestos-maintenance, upper-limb-movements, loads-manufacturing]
@@ -459,8 +543,11 @@ entries:
       RG-66: aux sulfites, aux bisulfites
       RG-66bis: l'utilisation de la pâte à papier
     main:
-      label: 'papetier, papetière, papeterie : expositions principales'
-      tables: [RG-42, RG-57, RG-66bis, RA-39]
+      tables:
+        - RG-42
+        - RG-57
+        - RG-66bis
+        - RA-39
   - label: cartonnier
     synonyms: [cartonnière, cartonnerie, cartonnage]
     classes: [upper-limb-movements, loads-manufacturing]
@@ -491,20 +578,34 @@ entries:
       RA-44: manipulation ou emploi habituels, dans l'activité professionnelle, de tous produits
       RA-46: travail sur les rotatives
     main:
-      label: 'imprimeur, imprimeuse, imprimerie : expositions principales'
-      tables: [RG-36, RG-42, RG-57, RG-65, RG-84, RA-39, RA-44, RA-46, RA-48]
+      tables:
+        - RG-36
+        - RG-42
+        - RG-57
+        - RG-65
+        - RG-84
+        - RA-39
+        - RA-44
+        - RA-46
+        - RA-48
   - label: sérigraphe
     synonyms: [sérigraphie, tampographie]
     classes: [solvent-coatings, acrylate-products, upper-limb-movements]
     main:
-      label: 'sérigraphe : expositions principales'
-      tables: [RG-57, RG-65, RG-84, RA-39, RA-44, RA-48]
+      tables:
+        - RG-57
+        - RG-65
+        - RG-84
+        - RA-39
+        - RA-44
+        - RA-48
   - label: typographe
     synonyms: [linotypiste, fondeur de caractères]
     classes: [lead-handling, cleaning-solvents, hand-movements]
     main:
-      label: 'typographe : expositions principales'
-      tables: [RG-1, RA-18]
+      tables:
+        - RG-1
+        - RA-18
   - label: photograveur
     synonyms: [photogravure, clicheur]
     classes: [cleaning-solvents, acrylate-products]
@@ -541,5 +642,10 @@ entries:
     synonyms: [réparateur d'électroménager]
     classes: [repeated-gripping, kneeling, loads-delivery, rosin-flux]
     main:
-      label: 'dépanneur en électroménager : expositions principales'
-      tables: [RG-57, RG-79, RG-98, RA-39, RA-53, RA-57bis]
+      tables:
+        - RG-57
+        - RG-79
+        - RG-98
+        - RA-39
+        - RA-53
+        - RA-57bis

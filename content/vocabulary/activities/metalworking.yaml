@@ -16,9 +16,19 @@ entries:
         incandescent-materials,
       ]
     main:
-      label: 'métallurgie, ouvrier métallurgiste, métallo, travail des métaux : expositions principales'
       tables:
-        [RG-30, RG-36, RG-42, RG-57, RG-69, RG-98, RA-25, RA-29, RA-39, RA-46, RA-47, RA-57bis]
+        - RG-30
+        - RG-36
+        - RG-42
+        - RG-57
+        - RG-69
+        - RG-98
+        - RA-25
+        - RA-29
+        - RA-39
+        - RA-46
+        - RA-47
+        - RA-57bis
   - label: sidérurgiste
     synonyms: [sidérurgie, aciérie, aciériste, haut fourneau, steelworker]
     classes:
@@ -42,8 +52,13 @@ entries:
         ]
       RG-44: fumées, contenant des particules de fer
     main:
-      label: 'sidérurgiste, sidérurgie, aciérie, aciériste, haut fourneau : expositions principales'
-      tables: [RG-16bis, RG-30, RG-30bis, RG-42, RG-44, RG-71]
+      tables:
+        - RG-16bis
+        - RG-30
+        - RG-30bis
+        - RG-42
+        - RG-44
+        - RG-71
   - label: fondeur
     synonyms: [fondeuse, fonderie, ouvrier de fonderie, foundry worker]
     classes:
@@ -67,8 +82,13 @@ entries:
       RG-62: provoquées par les isocyanates organiques
       RG-74: moules en fonderie
     main:
-      label: 'fondeur, fondeuse, ouvrier de fonderie : expositions principales'
-      tables: [RG-16bis, RG-25, RG-30, RG-42, RG-57, RG-71]
+      tables:
+        - RG-16bis
+        - RG-25
+        - RG-30
+        - RG-42
+        - RG-57
+        - RG-71
   - label: mouleur-noyauteur
     synonyms: [noyauteur, noyautage, mouleur au sable, décocheur, décochage]
     classes: [silica-foundry, amine-hardeners, upper-limb-movements, loads-manufacturing]
@@ -81,8 +101,12 @@ entries:
       RG-69: les fouloirs
       RG-74: moules en fonderie
     main:
-      label: 'mouleur-noyauteur, noyautage, mouleur au sable, décocheur, décochage : expositions principales'
-      tables: [RG-25, RG-42, RG-43, RG-62, RG-74]
+      tables:
+        - RG-25
+        - RG-42
+        - RG-43
+        - RG-62
+        - RG-74
   - label: moulage sous pression
     synonyms: [mouleur sous pression]
     classes: [upper-limb-movements, incandescent-materials]
@@ -90,8 +114,8 @@ entries:
       RG-36: huiles de démoulage
       RG-42: moulage par presse à injection de pièces en alliages métalliques
     main:
-      label: 'moulage sous pression : expositions principales'
-      tables: [RG-42]
+      tables:
+        - RG-42
   - label: ébarbeur
     synonyms: [ébarbeuse, ébarbage, ébavureur, ébavurage]
     classes: [grinding, upper-limb-movements]
@@ -99,8 +123,10 @@ entries:
       RG-25: décochage, ébarbage et dessablage
       RG-44: particules de fer ou d'oxydes de fer
     main:
-      label: 'ébarbeur, ébarbeuse, ébarbage : expositions principales'
-      tables: [RG-25, RG-42, RG-69]
+      tables:
+        - RG-25
+        - RG-42
+        - RG-69
   - label: cokier
     synonyms: [cokerie, four à coke]
     classes: [furnace-gases, asbestos-heat-protection, asbestos-maintenance]
@@ -110,8 +136,10 @@ entries:
       RG-16: les cokeries
       RG-16bis: travaux en cokerie
     main:
-      label: 'cokier, cokerie : expositions principales'
-      tables: [RG-4, RG-16, RG-16bis]
+      tables:
+        - RG-4
+        - RG-16
+        - RG-16bis
   - label: usine à gaz
     synonyms: [production de gaz de ville]
     classes: [furnace-gases, coal-tar]
@@ -122,8 +150,8 @@ entries:
           "l'emploi de goudrons de houille, huiles et brais de houille",
         ]
     main:
-      label: 'usine à gaz : expositions principales'
-      tables: [RG-16bis]
+      tables:
+        - RG-16bis
   - label: électrolyse de l'aluminium
     synonyms: [aluminerie, cuviste, brasqueur, brasquage]
     links:
@@ -132,8 +160,9 @@ entries:
       RG-30: conduite de four
       RG-32: électrométallurgie de l'aluminium
     main:
-      label: "électrolyse de l'aluminium, aluminerie : expositions principales"
-      tables: [RG-16bis, RG-32]
+      tables:
+        - RG-16bis
+        - RG-32
   - label: fabrication d'électrodes
     synonyms: [fabrication d'anodes]
     links:
@@ -154,8 +183,9 @@ entries:
       RG-39: bioxyde de manganèse
       RG-42: fusion en four industriel par arcs électriques
     main:
-      label: 'électrométallurgie : expositions principales'
-      tables: [RG-16bis, RG-42]
+      tables:
+        - RG-16bis
+        - RG-42
   - label: fabrication de ferroalliages
     classes: [incandescent-materials, furnace-gases]
     links:
@@ -174,8 +204,11 @@ entries:
       RG-73: purification, grillage, réduction thermique
       RG-75: sels de sélénium dans l'industrie métallurgique
     main:
-      label: 'pyrométallurgie, affinage des métaux : expositions principales'
-      tables: [RG-1, RG-20, RG-20bis, RG-61]
+      tables:
+        - RG-1
+        - RG-20
+        - RG-20bis
+        - RG-61
   - label: grillage des mattes de nickel
     synonyms: [raffinage du nickel]
     links:
@@ -188,16 +221,19 @@ entries:
       RG-70bis: fabrication et transformation des carbures métalliques frittés
       RG-70ter: fabrication des carbures métalliques à un stade avant le frittage
     main:
-      label: 'fabrication de carbures frittés : expositions principales'
-      tables: [RG-70bis, RG-70ter]
+      tables:
+        - RG-70bis
+        - RG-70ter
   - label: conducteur de four
     synonyms: [conductrice de four, fournier, four industriel, furnace operator]
     classes: [incandescent-materials, furnace-gases, asbestos-heat-protection, asbestos-maintenance]
     links:
       RG-30: [conduite de four, port habituel de vêtements contenant de l'amiante]
     main:
-      label: 'conducteur de four : expositions principales'
-      tables: [RG-30, RG-71, RA-47]
+      tables:
+        - RG-30
+        - RG-71
+        - RA-47
   - label: lamineur
     synonyms: [laminoir, laminage]
     classes: [metal-forming-oil, incandescent-materials, loads-manufacturing]
@@ -205,8 +241,9 @@ entries:
       RG-42: le laminage
       RA-46: le laminage
     main:
-      label: 'lamineur, laminoir : expositions principales'
-      tables: [RG-36, RG-42]
+      tables:
+        - RG-36
+        - RG-42
   - label: tréfileur
     synonyms: [tréfilerie, tréfilage, câblerie, toronnage]
     classes: [metal-forming-oil, upper-limb-movements, loads-manufacturing]
@@ -214,8 +251,9 @@ entries:
       RG-42: ["l'étirage, le tréfilage", "le câblage, le toronnage, le bobinage de fils d'acier"]
       RA-46: l'étirage, le tréfilage
     main:
-      label: 'tréfileur, tréfilerie : expositions principales'
-      tables: [RG-36, RG-42]
+      tables:
+        - RG-36
+        - RG-42
   - label: forgeron
     synonyms: [forgeronne, forge, forgeage, estampeur, ferronnier, ferronnerie, blacksmith]
     classes:
@@ -230,8 +268,14 @@ entries:
         asbestos-heat-protection,
       ]
     main:
-      label: 'forgeron, forgeronne : expositions principales'
-      tables: [RG-42, RG-57, RG-69, RG-71, RA-29, RA-39, RA-46]
+      tables:
+        - RG-42
+        - RG-57
+        - RG-69
+        - RG-71
+        - RA-29
+        - RA-39
+        - RA-46
   - label: traitement thermique
     synonyms: [trempeur, trempe des métaux]
     classes:
@@ -243,8 +287,10 @@ entries:
         chlorinated-degreasing,
       ]
     main:
-      label: 'traitement thermique : expositions principales'
-      tables: [RG-36, RG-36bis, RG-71]
+      tables:
+        - RG-36
+        - RG-36bis
+        - RG-71
   - label: chaudronnier
     synonyms: [chaudronnière, chaudronnerie, chaudronnier-soudeur, boilermaker]
     classes:
@@ -258,14 +304,29 @@ entries:
         loads-manufacturing,
       ]
     main:
-      label: 'chaudronnier, chaudronnière, chaudronnerie : expositions principales'
-      tables: [RG-30, RG-42, RG-44, RG-57, RG-69, RG-98, RA-29, RA-39, RA-46, RA-47, RA-57bis]
+      tables:
+        - RG-30
+        - RG-42
+        - RG-44
+        - RG-57
+        - RG-69
+        - RG-98
+        - RA-29
+        - RA-39
+        - RA-46
+        - RA-47
+        - RA-57bis
   - label: tôlier
     synonyms: [tôlière, tôlerie, plieur, ferblantier, dinandier, sheet metal worker]
     classes: [hammering, grinding, upper-limb-movements, loads-manufacturing]
     main:
-      label: 'tôlier, tôlière, tôlerie : expositions principales'
-      tables: [RG-42, RG-57, RG-69, RA-29, RA-39, RA-46]
+      tables:
+        - RG-42
+        - RG-57
+        - RG-69
+        - RA-29
+        - RA-39
+        - RA-46
   - label: soudeur
     synonyms: [soudeuse, soudeur à l'arc, soudeur TIG, soudeur MIG, welder]
     classes:
@@ -284,8 +345,18 @@ entries:
       RG-64: émanations d'oxyde de carbone provenant d'origines diverses
       RA-40: émanations d'oxyde de carbone provenant d'origines diverses
     main:
-      label: "soudeur, soudeuse, soudeur à l'arc, soudeur TIG, soudeur MIG : expositions principales"
-      tables: [RG-30, RG-42, RG-44, RG-57, RG-69, RG-79, RA-29, RA-39, RA-46, RA-47, RA-53]
+      tables:
+        - RG-30
+        - RG-42
+        - RG-44
+        - RG-57
+        - RG-69
+        - RG-79
+        - RA-29
+        - RA-39
+        - RA-46
+        - RA-47
+        - RA-53
   - label: tuyauteur
     synonyms: [tuyauteuse, tuyauterie industrielle, pipefitter]
     classes:
@@ -298,8 +369,17 @@ entries:
         loads-industrial-sites,
       ]
     main:
-      label: 'tuyauteur, tuyauteuse : expositions principales'
-      tables: [RG-30, RG-30bis, RG-42, RG-57, RG-79, RA-39, RA-46, RA-47, RA-47bis, RA-53]
+      tables:
+        - RG-30
+        - RG-30bis
+        - RG-42
+        - RG-57
+        - RG-79
+        - RA-39
+        - RA-46
+        - RA-47
+        - RA-47bis
+        - RA-53
   - label: usineur
     synonyms: [usineuse, usinage, mécanique de précision, machinist]
     classes:
@@ -311,8 +391,17 @@ entries:
         loads-manufacturing,
       ]
     main:
-      label: 'usineur, usineuse, usinage, mécanique de précision : expositions principales'
-      tables: [RG-36, RG-36bis, RG-42, RG-57, RG-66bis, RG-101, RA-25, RA-39, RA-45, RA-46]
+      tables:
+        - RG-36
+        - RG-36bis
+        - RG-42
+        - RG-57
+        - RG-66bis
+        - RG-101
+        - RA-25
+        - RA-39
+        - RA-45
+        - RA-46
   - label: opérateur sur commande numérique
     synonyms: [opérateur CN, régleur]
     classes:
@@ -324,8 +413,17 @@ entries:
         loads-manufacturing,
       ]
     main:
-      label: 'opérateur sur commande numérique, opérateur CN, régleur : expositions principales'
-      tables: [RG-36, RG-36bis, RG-42, RG-57, RG-66bis, RG-101, RA-25, RA-39, RA-45, RA-46]
+      tables:
+        - RG-36
+        - RG-36bis
+        - RG-42
+        - RG-57
+        - RG-66bis
+        - RG-101
+        - RA-25
+        - RA-39
+        - RA-45
+        - RA-46
   - label: tourneur
     synonyms: [tourneuse, fraiseur, fraiseuse, tourneur-fraiseur, aléseur, lathe operator]
     classes:
@@ -337,20 +435,44 @@ entries:
         loads-manufacturing,
       ]
     main:
-      label: 'tourneur, tourneuse, fraiseuse, tourneur-fraiseur, aléseur : expositions principales'
-      tables: [RG-36, RG-36bis, RG-42, RG-57, RG-66bis, RG-101, RA-25, RA-39, RA-45, RA-46]
+      tables:
+        - RG-36
+        - RG-36bis
+        - RG-42
+        - RG-57
+        - RG-66bis
+        - RG-101
+        - RA-25
+        - RA-39
+        - RA-45
+        - RA-46
   - label: décolleteur
     synonyms: [décolleteuse, décolletage]
     classes: [cutting-fluids, noise-metalwork, chlorinated-degreasing, repeated-gripping]
     main:
-      label: 'décolleteur, décolleteuse, décolletage : expositions principales'
-      tables: [RG-36, RG-36bis, RG-42, RG-57, RG-66bis, RG-101, RA-25, RA-39, RA-45, RA-46]
+      tables:
+        - RG-36
+        - RG-36bis
+        - RG-42
+        - RG-57
+        - RG-66bis
+        - RG-101
+        - RA-25
+        - RA-39
+        - RA-45
+        - RA-46
   - label: rectifieur
     synonyms: [rectifieuse]
     classes: [cutting-fluids, noise-metalwork, carbide-sharpening, repeated-gripping]
     main:
-      label: 'rectifieur, rectifieuse : expositions principales'
-      tables: [RG-36, RG-42, RG-57, RG-70bis, RA-25, RA-39, RA-46]
+      tables:
+        - RG-36
+        - RG-42
+        - RG-57
+        - RG-70bis
+        - RA-25
+        - RA-39
+        - RA-46
   - label: affûteur
     synonyms: [affûteuse, affûtage, rémouleur, aiguiseur]
     classes: [carbide-sharpening, grinding, repeated-gripping]
@@ -358,14 +480,25 @@ entries:
       RG-25: meulage, polissage, aiguisage effectués à sec
       RG-36: rectification
     main:
-      label: 'affûteur, affûteuse, affûtage : expositions principales'
-      tables: [RG-69, RG-70, RG-70bis, RA-29]
+      tables:
+        - RG-69
+        - RG-70
+        - RG-70bis
+        - RA-29
   - label: outilleur
     synonyms: [outilleuse, mouliste, ajusteur-outilleur, toolmaker]
     classes: [cutting-fluids, carbide-sharpening, grinding, repeated-gripping]
     main:
-      label: 'outilleur, outilleuse, mouliste, ajusteur-outilleur : expositions principales'
-      tables: [RG-36, RG-42, RG-57, RG-69, RG-70bis, RA-25, RA-29, RA-39, RA-46]
+      tables:
+        - RG-36
+        - RG-42
+        - RG-57
+        - RG-69
+        - RG-70bis
+        - RA-25
+        - RA-29
+        - RA-39
+        - RA-46
   - label: ajusteur
     synonyms: [ajusteuse, ajusteur-monteur, monteur mécanicien, fitter]
     classes:
@@ -378,8 +511,15 @@ entries:
         upper-limb-movements,
       ]
     main:
-      label: 'ajusteur, ajusteuse : expositions principales'
-      tables: [RG-36, RG-42, RG-57, RG-69, RA-25, RA-29, RA-39, RA-46]
+      tables:
+        - RG-36
+        - RG-42
+        - RG-57
+        - RG-69
+        - RA-25
+        - RA-29
+        - RA-39
+        - RA-46
   - label: emboutisseur
     synonyms: [emboutissage, opérateur sur presse, découpeur sur presse]
     classes: [upper-limb-movements, loads-manufacturing]
@@ -389,8 +529,11 @@ entries:
       RG-42: l'emboutissage, l'estampage
       RA-46: travaux sur métaux par percussion
     main:
-      label: 'emboutisseur, emboutissage : expositions principales'
-      tables: [RG-42, RG-57, RA-39, RA-46]
+      tables:
+        - RG-42
+        - RG-57
+        - RA-39
+        - RA-46
   - label: polisseur
     synonyms: [polisseuse, polissage, meuleur, polisher]
     classes: [grinding, upper-limb-movements]
@@ -398,16 +541,26 @@ entries:
       RG-25: meulage, polissage, aiguisage effectués à sec
       RG-44: polissage avec des abrasifs à base d'oxydes de fer
     main:
-      label: 'polisseur, polisseuse, polissage : expositions principales'
-      tables: [RG-42, RG-57, RG-69, RA-29, RA-39, RA-46]
+      tables:
+        - RG-42
+        - RG-57
+        - RG-69
+        - RA-29
+        - RA-39
+        - RA-46
   - label: coutelier
     synonyms: [coutelière, coutellerie]
     classes: [grinding, hammering, repeated-gripping]
     links:
       RG-25: meulage, polissage, aiguisage effectués à sec
     main:
-      label: 'coutelier : expositions principales'
-      tables: [RG-42, RG-57, RG-69, RA-29, RA-39, RA-46]
+      tables:
+        - RG-42
+        - RG-57
+        - RG-69
+        - RA-29
+        - RA-39
+        - RA-46
   - label: traitement de surface
     synonyms:
       [
@@ -423,8 +576,14 @@ entries:
       RG-21: décapage des métaux
       RG-61: emploi du cadmium
     main:
-      label: 'traitement de surface, galvanoplastie, galvanoplaste, opérateur de traitement de surface, électrodéposition : expositions principales'
-      tables: [RG-10, RG-10bis, RG-10ter, RG-37, RG-37bis, RG-101, RA-34]
+      tables:
+        - RG-10
+        - RG-10bis
+        - RG-10ter
+        - RG-37
+        - RG-37bis
+        - RG-101
+        - RA-34
   - label: chromeur
     synonyms: [chromeuse, chromage, chromage dur]
     classes: [chrome-plating]
@@ -443,8 +602,10 @@ entries:
       RG-70bis: soudage et de métallisation utilisant des super-alliages
       RA-46: la métallisation
     main:
-      label: 'métalliseur : expositions principales'
-      tables: [RG-42, RG-70bis, RA-46]
+      tables:
+        - RG-42
+        - RG-70bis
+        - RA-46
   - label: bijoutier
     synonyms: [bijoutière, joaillier, joaillière, bijouterie, orfèvre, sertisseur, jeweller]
     classes: [hand-movements, elbow-pressure, cadmium-brazing]
@@ -453,23 +614,25 @@ entries:
       RG-69: travaux de meulage et de polissage
       RA-29: travaux de meulage et de polissage
     main:
-      label: 'bijoutier, bijoutière, joaillier : expositions principales'
-      tables: [RG-57, RA-39]
+      tables:
+        - RG-57
+        - RA-39
   - label: doreur
     synonyms: [doreuse, dorure, argenteur, argenture]
     classes: [hand-movements, cleaning-solvents]
     links:
       RG-2: dorure, argenture, étamage, bronzage, damasquinage
     main:
-      label: 'doreur : expositions principales'
-      tables: [RG-2]
+      tables:
+        - RG-2
   - label: horloger
     synonyms: [horlogère, horlogerie, micromécanicien, watchmaker]
     classes:
       [hand-movements, raised-arms, elbow-pressure, cleaning-solvents, chlorinated-degreasing]
     main:
-      label: 'horloger : expositions principales'
-      tables: [RG-57, RA-39]
+      tables:
+        - RG-57
+        - RA-39
   - label: mécanicien
     synonyms: [mécanicienne, mécano, mechanic]
     classes:
@@ -486,8 +649,19 @@ entries:
         kneeling,
       ]
     main:
-      label: 'mécanicien, mécanicienne, mécano : expositions principales'
-      tables: [RG-30, RG-36, RG-42, RG-57, RG-69, RG-79, RA-25, RA-29, RA-39, RA-46, RA-47, RA-53]
+      tables:
+        - RG-30
+        - RG-36
+        - RG-42
+        - RG-57
+        - RG-69
+        - RG-79
+        - RA-25
+        - RA-29
+        - RA-39
+        - RA-46
+        - RA-47
+        - RA-53
   - label: mécanicien auto
     synonyms: [mécanicien automobile, mécanicienne automobile, car mechanic]
     classes:
@@ -504,8 +678,19 @@ entries:
         kneeling,
       ]
     main:
-      label: 'mécanicien auto, mécanicien automobile, mécanicienne automobile : expositions principales'
-      tables: [RG-30, RG-36, RG-42, RG-57, RG-69, RG-79, RA-25, RA-29, RA-39, RA-46, RA-47, RA-53]
+      tables:
+        - RG-30
+        - RG-36
+        - RG-42
+        - RG-57
+        - RG-69
+        - RG-79
+        - RA-25
+        - RA-29
+        - RA-39
+        - RA-46
+        - RA-47
+        - RA-53
   - label: garagiste
     synonyms: [garage, réparation automobile]
     classes:
@@ -522,8 +707,19 @@ entries:
         kneeling,
       ]
     main:
-      label: 'garagiste, garage, réparation automobile : expositions principales'
-      tables: [RG-30, RG-36, RG-42, RG-57, RG-69, RG-79, RA-25, RA-29, RA-39, RA-46, RA-47, RA-53]
+      tables:
+        - RG-30
+        - RG-36
+        - RG-42
+        - RG-57
+        - RG-69
+        - RG-79
+        - RA-25
+        - RA-29
+        - RA-39
+        - RA-46
+        - RA-47
+        - RA-53
   - label: mécanicien poids lourds
     synonyms: [mécanicien d'engins, diéséliste, hydraulicien]
     classes:
@@ -540,8 +736,19 @@ entries:
         chlorinated-degreasing,
       ]
     main:
-      label: "mécanicien poids lourds, mécanicien d'engins : expositions principales"
-      tables: [RG-30, RG-36, RG-42, RG-57, RG-69, RG-79, RA-25, RA-29, RA-39, RA-46, RA-47, RA-53]
+      tables:
+        - RG-30
+        - RG-36
+        - RG-42
+        - RG-57
+        - RG-69
+        - RG-79
+        - RA-25
+        - RA-29
+        - RA-39
+        - RA-46
+        - RA-47
+        - RA-53
   - label: mécanicien agricole
     synonyms: [mécanicien de motoculture, réparateur de matériel agricole, machinisme agricole]
     classes:
@@ -562,8 +769,19 @@ entries:
       RA-59: entretien des machines destinées à l'application des pesticides
       RA-61: entretien des machines destinées à l'application des pesticides
     main:
-      label: 'mécanicien agricole, mécanicien de motoculture, réparateur de matériel agricole, machinisme agricole : expositions principales'
-      tables: [RG-36, RG-42, RG-57, RG-69, RG-79, RG-102, RA-19, RA-25, RA-29, RA-39, RA-46, RA-58]
+      tables:
+        - RG-36
+        - RG-42
+        - RG-57
+        - RG-69
+        - RG-79
+        - RG-102
+        - RA-19
+        - RA-25
+        - RA-29
+        - RA-39
+        - RA-46
+        - RA-58
   - label: mécanicien moto
     synonyms: [mécanicien deux-roues]
     classes:
@@ -577,14 +795,20 @@ entries:
         kneeling,
       ]
     main:
-      label: 'mécanicien moto : expositions principales'
-      tables: [RG-36, RG-57, RG-84, RA-25, RA-39, RA-48]
+      tables:
+        - RG-36
+        - RG-57
+        - RG-84
+        - RA-25
+        - RA-39
+        - RA-48
   - label: réparateur de vélos
     synonyms: [mécanicien cycles]
     classes: [lubricants, cleaning-solvents, upper-limb-movements]
     main:
-      label: 'réparateur de vélos : expositions principales'
-      tables: [RG-57, RA-39]
+      tables:
+        - RG-57
+        - RA-39
   - label: carrossier
     synonyms: [carrossière, carrosserie, carrossier-peintre, débosseleur, panel beater]
     classes:
@@ -599,8 +823,17 @@ entries:
         kneeling,
       ]
     main:
-      label: 'carrossier, carrossière, carrosserie : expositions principales'
-      tables: [RG-42, RG-57, RG-62, RG-69, RG-84, RA-29, RA-39, RA-43, RA-46, RA-48]
+      tables:
+        - RG-42
+        - RG-57
+        - RG-62
+        - RG-69
+        - RG-84
+        - RA-29
+        - RA-39
+        - RA-43
+        - RA-46
+        - RA-48
   - label: peintre automobile
     synonyms: [peintre en carrosserie, car painter]
     classes:
@@ -618,8 +851,15 @@ entries:
     links:
       RG-15ter: travaux exposant aux amines aromatiques visées
     main:
-      label: 'peintre automobile, peintre en carrosserie : expositions principales'
-      tables: [RG-51, RG-57, RG-62, RG-84, RA-39, RA-43, RA-44, RA-48]
+      tables:
+        - RG-51
+        - RG-57
+        - RG-62
+        - RG-84
+        - RA-39
+        - RA-43
+        - RA-44
+        - RA-48
   - label: peintre industriel
     synonyms: [peintre anticorrosion, peintre aéronautique]
     classes:
@@ -637,8 +877,16 @@ entries:
       RG-15ter: travaux exposant aux amines aromatiques visées
       RG-66: triglycidyl isocyanurate
     main:
-      label: 'peintre industriel, peintre anticorrosion, peintre aéronautique : expositions principales'
-      tables: [RG-51, RG-57, RG-62, RG-66, RG-84, RA-39, RA-43, RA-44, RA-48]
+      tables:
+        - RG-51
+        - RG-57
+        - RG-62
+        - RG-66
+        - RG-84
+        - RA-39
+        - RA-43
+        - RA-44
+        - RA-48
   - label: peinture au pistolet
     synonyms: [pistoleur, cabine de peinture, spray painter]
     classes:
@@ -655,14 +903,27 @@ entries:
     links:
       RG-66: triglycidyl isocyanurate
     main:
-      label: 'peinture au pistolet, pistoleur, cabine de peinture : expositions principales'
-      tables: [RG-51, RG-57, RG-62, RG-66, RG-84, RA-39, RA-43, RA-44, RA-48]
+      tables:
+        - RG-51
+        - RG-57
+        - RG-62
+        - RG-66
+        - RG-84
+        - RA-39
+        - RA-43
+        - RA-44
+        - RA-48
   - label: monteur de pneus
     synonyms: [monteur en pneumatiques, centre auto, tyre fitter]
     classes: [impact-wrenches, upper-limb-movements, kneeling, loads-storage]
     main:
-      label: 'monteur de pneus : expositions principales'
-      tables: [RG-57, RG-69, RG-98, RA-29, RA-39, RA-57bis]
+      tables:
+        - RG-57
+        - RG-69
+        - RG-98
+        - RA-29
+        - RA-39
+        - RA-57bis
   - label: contrôleur technique automobile
     synonyms: [contrôle technique]
     classes: [engine-exhaust, raised-arms, noise-engines]
@@ -685,8 +946,18 @@ entries:
         kneeling,
       ]
     main:
-      label: 'technicien de maintenance, technicienne de maintenance, agent de maintenance : expositions principales'
-      tables: [RG-30, RG-30bis, RG-36, RG-42, RG-57, RG-101, RA-25, RA-39, RA-46, RA-47, RA-47bis]
+      tables:
+        - RG-30
+        - RG-30bis
+        - RG-36
+        - RG-42
+        - RG-57
+        - RG-101
+        - RA-25
+        - RA-39
+        - RA-46
+        - RA-47
+        - RA-47bis
   - label: maintenance industrielle
     synonyms: [mécanicien industriel, électromécanicien]
     classes:
@@ -700,8 +971,18 @@ entries:
         kneeling,
       ]
     main:
-      label: 'maintenance industrielle, mécanicien industriel, électromécanicien : expositions principales'
-      tables: [RG-30, RG-30bis, RG-36, RG-42, RG-57, RG-101, RA-25, RA-39, RA-46, RA-47, RA-47bis]
+      tables:
+        - RG-30
+        - RG-30bis
+        - RG-36
+        - RG-42
+        - RG-57
+        - RG-101
+        - RA-25
+        - RA-39
+        - RA-46
+        - RA-47
+        - RA-47bis
   - label: construction automobile
     synonyms: [industrie automobile, ouvrier automobile, monteur automobile, usine automobile]
     classes:
@@ -716,8 +997,11 @@ entries:
     links:
       RG-36: travaux d'usinage mécanique des métaux
     main:
-      label: 'construction automobile, industrie automobile : expositions principales'
-      tables: [RG-42, RG-57, RG-69, RG-98]
+      tables:
+        - RG-42
+        - RG-57
+        - RG-69
+        - RG-98
   - label: construction aéronautique
     synonyms: [aéronautique, ajusteur aéronautique, monteur aéronautique]
     classes:
@@ -733,8 +1017,13 @@ entries:
         upper-limb-movements,
       ]
     main:
-      label: 'construction aéronautique : expositions principales'
-      tables: [RG-10, RG-42, RG-51, RG-57, RG-69, RG-84]
+      tables:
+        - RG-10
+        - RG-42
+        - RG-51
+        - RG-57
+        - RG-69
+        - RG-84
   - label: mécanicien aéronautique
     synonyms: [mécanicien avion, aircraft mechanic]
     classes:
@@ -748,8 +1037,10 @@ entries:
         kneeling,
       ]
     main:
-      label: 'mécanicien aéronautique : expositions principales'
-      tables: [RG-36, RG-42, RG-57]
+      tables:
+        - RG-36
+        - RG-42
+        - RG-57
   - label: chantier naval
     synonyms: [construction navale, réparation navale, arsenal, ouvrier de chantier naval, shipyard]
     classes:
@@ -765,14 +1056,21 @@ entries:
         kneeling,
       ]
     main:
-      label: 'chantier naval, construction navale, réparation navale : expositions principales'
-      tables: [RG-30, RG-30bis, RG-30ter, RG-42, RG-57, RG-69]
+      tables:
+        - RG-30
+        - RG-30bis
+        - RG-30ter
+        - RG-42
+        - RG-57
+        - RG-69
   - label: mécanicien de marine
     synonyms: [mécanicien naval, salle des machines]
     classes: [asbestos-shipyards, asbestos-maintenance, noise-engines, lubricants, used-engine-oil]
     main:
-      label: 'mécanicien de marine : expositions principales'
-      tables: [RG-30, RG-30bis, RG-42]
+      tables:
+        - RG-30
+        - RG-30bis
+        - RG-42
   - label: maintenance ferroviaire
     synonyms: [cheminot, cheminote, atelier ferroviaire, railway worker]
     classes:
@@ -786,14 +1084,19 @@ entries:
         loads-freight,
       ]
     main:
-      label: 'maintenance ferroviaire, cheminot : expositions principales'
-      tables: [RG-30, RG-30bis, RG-42, RG-57, RG-98]
+      tables:
+        - RG-30
+        - RG-30bis
+        - RG-42
+        - RG-57
+        - RG-98
   - label: essayeur de moteurs
     synonyms: [banc d'essai moteur, motoriste]
     classes: [noise-engines, lubricants, petrol-handling, engine-exhaust]
     main:
-      label: 'essayeur de moteurs : expositions principales'
-      tables: [RG-42, RA-46]
+      tables:
+        - RG-42
+        - RA-46
   - label: ferrailleur
     synonyms:
       [
@@ -813,8 +1116,16 @@ entries:
         upper-limb-movements,
       ]
     main:
-      label: 'ferrailleur, récupérateur de métaux : expositions principales'
-      tables: [RG-1, RG-42, RG-57, RG-61, RG-61bis, RG-98, RA-18, RA-39, RA-46]
+      tables:
+        - RG-1
+        - RG-42
+        - RG-57
+        - RG-61
+        - RG-61bis
+        - RG-98
+        - RA-18
+        - RA-39
+        - RA-46
   - label: thermolaqueur
     synonyms: [thermolaquage, peinture en poudre]
     classes: [epoxy-resins, upper-limb-movements]
@@ -831,11 +1142,19 @@ entries:
     classes:
       [wood-dust, epoxy-resins, amine-hardeners, polyurethane-adhesives, sanders, repeated-gripping]
     main:
-      label: 'modeleur : expositions principales'
-      tables: [RG-47, RG-51, RG-57, RA-36, RA-39, RA-44]
+      tables:
+        - RG-47
+        - RG-51
+        - RG-57
+        - RA-36
+        - RA-39
+        - RA-44
   - label: technicien éolien
     synonyms: [maintenance d'éoliennes]
     classes: [upper-limb-movements, climbing, kneeling, lubricants, epoxy-resins]
     main:
-      label: 'technicien éolien : expositions principales'
-      tables: [RG-57, RG-79, RA-39, RA-53]
+      tables:
+        - RG-57
+        - RG-79
+        - RA-39
+        - RA-53

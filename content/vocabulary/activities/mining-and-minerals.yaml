@@ -16,8 +16,16 @@ entries:
         asbestos-maintenance,
       ]
     main:
-      label: 'mine, industrie minière : expositions principales'
-      tables: [RG-25, RG-42, RG-44, RG-44bis, RG-69, RG-79, RG-91, RG-93, RG-94]
+      tables:
+        - RG-25
+        - RG-42
+        - RG-44
+        - RG-44bis
+        - RG-69
+        - RG-79
+        - RG-91
+        - RG-93
+        - RG-94
   - label: mineur
     synonyms: [mineur de fond, galibot, porion, mineworker]
     classes:
@@ -33,8 +41,16 @@ entries:
         asbestos-maintenance,
       ]
     main:
-      label: 'mineur, mineur de fond, galibot, porion : expositions principales'
-      tables: [RG-25, RG-42, RG-44, RG-44bis, RG-69, RG-79, RG-91, RG-93, RG-94]
+      tables:
+        - RG-25
+        - RG-42
+        - RG-44
+        - RG-44bis
+        - RG-69
+        - RG-79
+        - RG-91
+        - RG-93
+        - RG-94
   - label: mineur de charbon
     synonyms: [houillères, haveur, coal miner]
     classes:
@@ -49,8 +65,13 @@ entries:
         asbestos-maintenance,
       ]
     main:
-      label: 'mineur de charbon, houillères, haveur : expositions principales'
-      tables: [RG-25, RG-42, RG-69, RG-79, RG-91, RG-93]
+      tables:
+        - RG-25
+        - RG-42
+        - RG-69
+        - RG-79
+        - RG-91
+        - RG-93
   - label: mine de charbon
     synonyms: [Charbonnages de France]
     classes:
@@ -65,8 +86,13 @@ entries:
         asbestos-maintenance,
       ]
     main:
-      label: 'mine de charbon, Charbonnages de France : expositions principales'
-      tables: [RG-25, RG-42, RG-69, RG-79, RG-91, RG-93]
+      tables:
+        - RG-25
+        - RG-42
+        - RG-69
+        - RG-79
+        - RG-91
+        - RG-93
   - label: mineur de fer
     synonyms: [mine de fer]
     classes:
@@ -80,8 +106,12 @@ entries:
         loads-mining,
       ]
     main:
-      label: 'mineur de fer, mine de fer : expositions principales'
-      tables: [RG-25, RG-42, RG-44, RG-44bis, RG-94]
+      tables:
+        - RG-25
+        - RG-42
+        - RG-44
+        - RG-44bis
+        - RG-94
   - label: mineur de potasse
     synonyms: [mine de potasse]
     classes: [underground-mining, jackhammers, loads-mining]
@@ -89,16 +119,17 @@ entries:
       RG-58: travaux effectués dans les mines de potasse
       RG-67: traitement de minerai de chlorure de potassium
     main:
-      label: 'mineur de potasse, mine de potasse : expositions principales'
-      tables: [RG-58, RG-67]
+      tables:
+        - RG-58
+        - RG-67
   - label: mineur de sel
     synonyms: [mine de sel]
     classes: [underground-mining, jackhammers, loads-mining]
     links:
       RG-78: au contact du sel pulvérulent
     main:
-      label: 'mineur de sel, mine de sel : expositions principales'
-      tables: [RG-78]
+      tables:
+        - RG-78
   - label: saline
     synonyms: [raffinage du sel gemme]
     links:
@@ -110,16 +141,19 @@ entries:
       RG-20: inhalation d'arsenic ou de ses composés minéraux
       RG-20ter: travaux d'extraction au fond dans les mines
     main:
-      label: "mineur d'or, mine d'or : expositions principales"
-      tables: [RG-20, RG-20ter, RG-25]
+      tables:
+        - RG-20
+        - RG-20ter
+        - RG-25
   - label: mineur d'uranium
     synonyms: [mine d'uranium]
     classes: [underground-mining, silica-extraction, jackhammers, loads-mining]
     links:
       RG-6: extraction et traitement des minerais radioactifs
     main:
-      label: "mineur d'uranium, mine d'uranium : expositions principales"
-      tables: [RG-6, RG-25]
+      tables:
+        - RG-6
+        - RG-25
   - label: orpailleur
     synonyms: [orpaillage]
     links:
@@ -138,16 +172,24 @@ entries:
         upper-limb-movements,
       ]
     main:
-      label: 'carrier, carrière : expositions principales'
-      tables: [RG-25, RG-42, RG-69, RG-97, RG-98, RA-22, RA-29, RA-46, RA-57]
+      tables:
+        - RG-25
+        - RG-42
+        - RG-69
+        - RG-97
+        - RG-98
+        - RA-22
+        - RA-29
+        - RA-46
+        - RA-57
   - label: ardoisier
     synonyms: [ardoisière, fendeur d'ardoise]
     classes: [noise-minerals, hammering, repeated-gripping, loads-mining]
     links:
       RG-25: extraction, refente, taillage, lissage et polissage de l'ardoise
     main:
-      label: 'ardoisier, ardoisière : expositions principales'
-      tables: [RG-25]
+      tables:
+        - RG-25
   - label: boutefeu
     synonyms: [tir de mines, dynamiteur, préposé au tir]
     classes: [noise-explosives, silica-extraction, jackhammers]
@@ -155,16 +197,21 @@ entries:
       RG-13: préparation et manipulation d'explosifs
       RA-46: [emploi d'explosifs, marteaux et perforateurs pneumatiques]
     main:
-      label: 'boutefeu : expositions principales'
-      tables: [RG-25, RG-42, RA-46]
+      tables:
+        - RG-25
+        - RG-42
+        - RA-46
   - label: cimenterie
     synonyms: [ouvrier de cimenterie, cement plant]
     classes: [silica-crushing, crushers, loads-manufacturing, asbestos-maintenance]
     links:
       RG-8: fabrication, concassage, broyage, ensachage
     main:
-      label: 'cimenterie : expositions principales'
-      tables: [RG-8, RG-25, RG-42, RA-22]
+      tables:
+        - RG-8
+        - RG-25
+        - RG-42
+        - RA-22
   - label: préfabrication en béton
     synonyms: [centrale à béton, centralier, fabrication de parpaings]
     classes:
@@ -178,8 +225,12 @@ entries:
     links:
       RG-8: matériaux agglomérés et d'objets moulés
     main:
-      label: 'préfabrication en béton, centrale à béton : expositions principales'
-      tables: [RG-8, RG-25, RG-42, RA-22, RA-46]
+      tables:
+        - RG-8
+        - RG-25
+        - RG-42
+        - RA-22
+        - RA-46
   - label: usine d'amiante-ciment
     synonyms: [fabrication de fibrociment, transformation de l'amiante]
     links:
@@ -211,8 +262,12 @@ entries:
       RG-71bis: surveillance de la marche des fours à verre
       RG-75: pigments contenant du sélénium
     main:
-      label: 'verrier, verrière, verrerie, industrie du verre, ouvrier verrier : expositions principales'
-      tables: [RG-25, RG-42, RG-57, RG-71, RG-71bis]
+      tables:
+        - RG-25
+        - RG-42
+        - RG-57
+        - RG-71
+        - RG-71bis
   - label: souffleur de verre
     synonyms:
       [
@@ -236,20 +291,30 @@ entries:
       RG-42: travaux de verrerie à proximité des fours
       RG-71bis: cueillette, soufflage, façonnage à chaud du verre
     main:
-      label: 'souffleur de verre, souffleuse de verre, cristallerie : expositions principales'
-      tables: [RG-1, RG-57, RG-71, RG-71bis, RA-18, RA-39]
+      tables:
+        - RG-1
+        - RG-57
+        - RG-71
+        - RG-71bis
+        - RA-18
+        - RA-39
   - label: graveur sur verre
     synonyms: [tailleur de cristal, dépolissage du verre, gravure sur verre]
     classes: [hydrofluoric-acid, lead-handling, repeated-gripping, elbow-pressure, grinding]
     main:
-      label: 'graveur sur verre : expositions principales'
-      tables: [RG-1, RG-32, RG-57, RA-18, RA-39]
+      tables:
+        - RG-1
+        - RG-32
+        - RG-57
+        - RA-18
+        - RA-39
   - label: vitrailliste
     synonyms: [restaurateur de vitraux, vitrail]
     classes: [lead-solder, hydrofluoric-acid, hand-movements]
     main:
-      label: 'vitrailliste : expositions principales'
-      tables: [RG-1, RA-18]
+      tables:
+        - RG-1
+        - RA-18
   - label: céramiste
     synonyms:
       [potier, potière, poterie, faïencerie, faïencier, porcelainier, industrie céramique, potter]
@@ -258,8 +323,12 @@ entries:
       RG-25:
         ['faïence, poterie', 'de verre, de porcelaine, de faïence et autres produits céramiques']
     main:
-      label: 'céramiste, potier, potière : expositions principales'
-      tables: [RG-1, RG-25, RG-57, RA-18, RA-39]
+      tables:
+        - RG-1
+        - RG-25
+        - RG-57
+        - RA-18
+        - RA-39
   - label: émailleur
     synonyms: [émailleuse, émaillage]
     classes: [silica-ceramics, lead-handling, cobalt-handling, upper-limb-movements]
@@ -267,8 +336,10 @@ entries:
       RG-61: pigments cadmifères, pour peintures, émaux
       RG-75: pigments contenant du sélénium
     main:
-      label: 'émailleur : expositions principales'
-      tables: [RG-1, RG-25, RA-18]
+      tables:
+        - RG-1
+        - RG-25
+        - RA-18
   - label: tuilier
     synonyms: [briquetier, tuilerie, briqueterie]
     classes: [silica-ceramics, noise-minerals, loads-manufacturing, upper-limb-movements]
@@ -276,8 +347,10 @@ entries:
       RG-30: conduite de four
       RG-39: vieillissement des tuiles
     main:
-      label: 'tuilier, briquetier : expositions principales'
-      tables: [RG-25, RG-57, RA-39]
+      tables:
+        - RG-25
+        - RG-57
+        - RA-39
   - label: fabrication de réfractaires
     synonyms: [industrie des réfractaires]
     classes: [loads-manufacturing]
@@ -287,8 +360,8 @@ entries:
       RG-30: conduite de four
       RG-42: produits réfractaires
     main:
-      label: 'fabrication de réfractaires : expositions principales'
-      tables: [RG-25]
+      tables:
+        - RG-25
   - label: fabrication d'abrasifs
     synonyms: [fabrication de meules]
     links:

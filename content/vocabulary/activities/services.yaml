@@ -24,8 +24,17 @@ entries:
         care-service-staff,
       ]
     main:
-      label: "agent d'entretien, agente d'entretien, agent de nettoyage, agent de propreté : expositions principales"
-      tables: [RG-57, RG-65, RG-66, RG-76, RG-79, RG-95, RA-39, RA-44, RA-45, RA-53]
+      tables:
+        - RG-57
+        - RG-65
+        - RG-66
+        - RG-76
+        - RG-79
+        - RG-95
+        - RA-39
+        - RA-44
+        - RA-45
+        - RA-53
   - label: femme de ménage
     synonyms:
       [
@@ -58,8 +67,12 @@ entries:
     synonyms: [éboueuse, ripeur, collecte des déchets, ramassage des ordures, refuse collector]
     classes: [loads-waste, waste-handling, upper-limb-movements, knee-movements, rodents]
     main:
-      label: 'éboueur, éboueuse, ripeur : expositions principales'
-      tables: [RG-45, RG-57, RG-98, RA-33, RA-39]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-98
+        - RA-33
+        - RA-39
   - label: agent de tri des déchets
     synonyms:
       [
@@ -77,16 +90,22 @@ entries:
     links:
       RG-66bis: filières de traitement des déchets
     main:
-      label: 'agent de tri des déchets, centre de tri, déchetterie : expositions principales'
-      tables: [RG-45, RG-57, RG-66bis, RG-98, RA-33, RA-39]
+      tables:
+        - RG-45
+        - RG-57
+        - RG-66bis
+        - RG-98
+        - RA-33
+        - RA-39
   - label: compostage
     synonyms: [plateforme de compostage, méthanisation]
     classes: [mouldy-hay, earthmoving-machines, rodents]
     links:
       RG-66bis: compostage et fabrication de compost
     main:
-      label: 'compostage : expositions principales'
-      tables: [RG-66bis, RA-45]
+      tables:
+        - RG-66bis
+        - RA-45
   - label: usine d'incinération
     synonyms: [incinérateur]
     classes: [waste-handling, furnace-gases]
@@ -108,8 +127,12 @@ entries:
       RG-7: travaux effectués dans les égouts
       RG-66bis: piscines, égouts
     main:
-      label: 'égoutier, égoutière, assainissement : expositions principales'
-      tables: [RG-7, RG-19, RG-45, RA-5, RA-33]
+      tables:
+        - RG-7
+        - RG-19
+        - RG-45
+        - RA-5
+        - RA-33
   - label: vidangeur
     synonyms: [hydrocureur, vidange de fosses, curage de canalisations]
     classes: [wastewater, upper-limb-movements]
@@ -143,8 +166,13 @@ entries:
       RA-5: travaux de dératisation
       RA-23: agent insecticide, rodenticide
     main:
-      label: 'dératiseur, dératiseuse, dératisation : expositions principales'
-      tables: [RG-19, RG-96, RG-102, RA-5, RA-56, RA-61]
+      tables:
+        - RG-19
+        - RG-96
+        - RG-102
+        - RA-5
+        - RA-56
+        - RA-61
   - label: désinsectiseur
     synonyms: [désinsectisation, démoustication]
     classes: [pesticide-use, insecticide-use, allergenic-products]
@@ -153,10 +181,24 @@ entries:
       RG-65: insecticides organochlorés
       RA-23: utilisation comme agent insecticide
     main:
-      label: 'désinsectiseur, désinsectisation : expositions principales'
-      tables: [RG-34, RG-102, RA-11, RA-58, RA-59, RA-61]
+      tables:
+        - RG-34
+        - RG-102
+        - RA-11
+        - RA-58
+        - RA-59
+        - RA-61
   - label: coiffeur
-    synonyms: [coiffeuse, coiffure, salon de coiffure, barbier, shampouineuse, hairdresser]
+    synonyms:
+      [
+        coiffeuse,
+        coiffure,
+        salon de coiffure,
+        barbier,
+        shampouineuse,
+        hairdresser,
+        décoloration des cheveux,
+      ]
     classes: [upper-limb-movements, latex-gloves]
     links:
       RG-15: manipulation des amines aromatiques
@@ -169,8 +211,15 @@ entries:
       RA-44: manipulation ou emploi habituels, dans l'activité professionnelle, de tous produits
       RA-45: manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits
     main:
-      label: 'coiffeur, coiffeuse : produits et gestes de la coiffure'
-      tables: [RG-15bis, RG-57, RG-65, RG-66, RA-39, RA-44, RA-45]
+      label: produits et gestes de la coiffure
+      tables:
+        - RG-15bis
+        - RG-57
+        - RG-65
+        - RG-66
+        - RA-39
+        - RA-44
+        - RA-45
   - label: esthéticienne
     synonyms: [esthéticien, institut de beauté, esthétique, beautician]
     classes:
@@ -184,8 +233,13 @@ entries:
     links:
       RG-65: [colophane et ses dérivés, acrylates et méthacrylates]
     main:
-      label: 'esthéticienne : expositions principales'
-      tables: [RG-57, RG-65, RG-66, RA-39, RA-44, RA-45]
+      tables:
+        - RG-57
+        - RG-65
+        - RG-66
+        - RA-39
+        - RA-44
+        - RA-45
   - label: prothésiste ongulaire
     synonyms: [onglerie, manucure, styliste ongulaire, pose de faux ongles, nail technician]
     classes:
@@ -197,8 +251,14 @@ entries:
         elbow-pressure,
       ]
     main:
-      label: 'prothésiste ongulaire, onglerie : expositions principales'
-      tables: [RG-57, RG-65, RG-66, RG-82, RA-39, RA-44, RA-45]
+      tables:
+        - RG-57
+        - RG-65
+        - RG-66
+        - RG-82
+        - RA-39
+        - RA-44
+        - RA-45
   - label: tatoueur
     synonyms: [tatoueuse, tattoo artist]
     classes: [hand-movements, latex-gloves, disinfectants]
@@ -208,8 +268,13 @@ entries:
     links:
       RG-66: [manipulation de gypsophile, pollens et spores]
     main:
-      label: 'fleuriste, jardinerie : expositions principales'
-      tables: [RG-57, RG-65, RG-66, RA-39, RA-44, RA-45]
+      tables:
+        - RG-57
+        - RG-65
+        - RG-66
+        - RA-39
+        - RA-44
+        - RA-45
   - label: caissier
     synonyms: [caissière, hôtesse de caisse, hôte de caisse, travail en caisse, péagiste, cashier]
     classes: [upper-limb-movements]
@@ -229,8 +294,11 @@ entries:
     synonyms: [supermarché, hypermarché, grande surface, commerce de détail, supermarket]
     classes: [upper-limb-movements, kneeling, loads-storage, forklift-driving]
     main:
-      label: 'grande distribution, supermarché : expositions principales'
-      tables: [RG-57, RG-98, RA-39, RA-57bis]
+      tables:
+        - RG-57
+        - RG-98
+        - RA-39
+        - RA-57bis
   - label: vendeur
     synonyms:
       [
@@ -328,8 +396,12 @@ entries:
       RG-43bis: travaux d'extinction d'incendies
       RG-100: transport et d'accompagnement des malades
     main:
-      label: 'pompier, sapeur-pompier : expositions principales'
-      tables: [RG-16bis, RG-30, RG-43bis, RG-45, RG-98]
+      tables:
+        - RG-16bis
+        - RG-30
+        - RG-43bis
+        - RG-45
+        - RG-98
   - label: secouriste
     synonyms: [sauveteur, sauveteuse, sécurité civile, rescuer]
     classes: [emergency-services, loads-stretchers]
@@ -341,8 +413,8 @@ entries:
     synonyms: [policière, police, gendarme, gardien de la paix, police officer]
     classes: [emergency-services, noise-explosives]
     main:
-      label: 'policier : expositions principales'
-      tables: [RG-45]
+      tables:
+        - RG-45
   - label: surveillant pénitentiaire
     synonyms: [surveillante pénitentiaire, gardien de prison, prison, prison officer]
     classes: [emergency-services]
@@ -362,16 +434,26 @@ entries:
       RG-19: surveillance des parcs aquatiques
       RA-5: surveillance des parcs aquatiques
     main:
-      label: 'maître-nageur, maître-nageuse, piscine : expositions principales'
-      tables: [RG-46, RG-66, RA-15, RA-45]
+      tables:
+        - RG-46
+        - RG-66
+        - RA-15
+        - RA-45
   - label: pisciniste
     synonyms: [agent de piscine, entretien de piscines, piscinier]
     classes: [swimming-pools, cleaning-products]
     links:
       RG-40: [travaux d'entretien des piscines et aquarium, travaux en milieu aquatique]
     main:
-      label: 'pisciniste : expositions principales'
-      tables: [RG-40, RG-46, RG-65, RG-66, RA-15, RA-16, RA-44, RA-45]
+      tables:
+        - RG-40
+        - RG-46
+        - RG-65
+        - RG-66
+        - RA-15
+        - RA-16
+        - RA-44
+        - RA-45
   - label: aquariologiste
     synonyms: [aquariophilie, entretien d'aquariums]
     links:
@@ -389,8 +471,8 @@ entries:
       RG-19: activités nautiques, halieutiques, subaquatiques
       RG-29: [travaux effectués par les scaphandriers, travaux effectués par les plongeurs]
     main:
-      label: 'scaphandrier, plongeur sous-marin : expositions principales'
-      tables: [RG-29]
+      tables:
+        - RG-29
   - label: sportif
     synonyms:
       [
@@ -407,8 +489,9 @@ entries:
     links:
       RG-46: activités sportives exercées à titre professionnel
     main:
-      label: 'sportif : expositions principales'
-      tables: [RG-57, RA-39]
+      tables:
+        - RG-57
+        - RA-39
   - label: danseur
     synonyms: [danseuse, professeur de danse, dancer]
     classes: [knee-movements, tiptoe-posture]

@@ -19,8 +19,10 @@ entries:
       RA-53: ports de charges exécutés habituellement en position agenouillée ou accroupie
       RA-57bis: manutention manuelle habituelle de charges lourdes
     main:
-      label: 'port de charges lourdes, manutention manuelle : atteintes du rachis lombaire'
-      tables: [RG-98, RA-57bis]
+      label: atteintes du rachis lombaire
+      tables:
+        - RG-98
+        - RA-57bis
   - label: port de charges
     synonyms: [manutention de charges]
     links:
@@ -29,8 +31,10 @@ entries:
       RA-53: ports de charges exécutés habituellement en position agenouillée ou accroupie
       RA-57bis: manutention manuelle habituelle de charges lourdes
     main:
-      label: 'port de charges, manutention de charges : atteintes du rachis lombaire'
-      tables: [RG-98, RA-57bis]
+      label: atteintes du rachis lombaire
+      tables:
+        - RG-98
+        - RA-57bis
   - label: manutention de patients
     synonyms: [manutention de personnes, transfert de patients, port de malades, patient handling]
     classes: [loads-patients, loads-stretchers]
@@ -103,14 +107,20 @@ entries:
     links:
       RA-29: utilisation de sécateurs pneumatiques
     main:
-      label: 'sécateur, taille de la vigne : expositions principales'
-      tables: [RG-57, RA-39]
+      tables:
+        - RG-57
+        - RA-39
   - label: traite des vaches
     synonyms: [trayeur, trayeuse, salle de traite, milking]
     classes: [upper-limb-movements, ruminants, cattle, mammals, animal-allergens]
     main:
-      label: 'traite des vaches : expositions principales'
-      tables: [RG-24, RG-53, RG-57, RA-6, RA-39, RA-49]
+      tables:
+        - RG-24
+        - RG-53
+        - RG-57
+        - RA-6
+        - RA-39
+        - RA-49
   - label: bruit
     synonyms:
       [travail bruyant, nuisances sonores, niveau sonore, décibels, machines bruyantes, noise]
@@ -149,14 +159,18 @@ entries:
       ]
     classes: [jackhammers, repeated-gripping]
     main:
-      label: 'marteau-piqueur : expositions principales'
-      tables: [RG-42, RG-69, RA-29, RA-46]
+      tables:
+        - RG-42
+        - RG-69
+        - RA-29
+        - RA-46
   - label: perforateur
     synonyms: [marteau perforateur, perceuse, perceuse à percussion, hammer drill]
     classes: [hammer-drills, repeated-gripping]
     main:
-      label: 'perforateur : expositions principales'
-      tables: [RG-69, RA-29]
+      tables:
+        - RG-69
+        - RA-29
   - label: clé à choc
     synonyms: [boulonneuse, impact wrench]
     classes: [impact-wrenches]
@@ -169,8 +183,9 @@ entries:
     links:
       RG-42: défonceuses, ponceuses
     main:
-      label: 'ponceuse : expositions principales'
-      tables: [RG-69, RA-29]
+      tables:
+        - RG-69
+        - RA-29
   - label: scie sauteuse
     synonyms: [jigsaw]
     classes: [sanders]
@@ -178,20 +193,33 @@ entries:
     synonyms: [ponceur, sanding]
     classes: [sanders, upper-limb-movements, silica-cutting, wood-dust, asbestos-cutting]
     main:
-      label: 'ponçage : expositions principales'
-      tables: [RG-25, RG-47, RG-57, RG-69, RA-22, RA-29, RA-36, RA-39]
+      tables:
+        - RG-25
+        - RG-47
+        - RG-57
+        - RG-69
+        - RA-22
+        - RA-29
+        - RA-36
+        - RA-39
   - label: tronçonneuse
     synonyms: [scie à chaîne, tronçonnage, chainsaw]
     classes: [chainsaws, petrol-tools]
     main:
-      label: 'tronçonneuse : expositions principales'
-      tables: [RG-42, RG-69, RA-29, RA-46]
+      tables:
+        - RG-42
+        - RG-69
+        - RA-29
+        - RA-46
   - label: débroussailleuse
     synonyms: [débroussaillage, taille-haie, rotofil, brush cutter]
     classes: [garden-machinery, petrol-tools]
     main:
-      label: 'débroussailleuse, débroussaillage : expositions principales'
-      tables: [RG-42, RG-69, RA-29, RA-46]
+      tables:
+        - RG-42
+        - RG-69
+        - RA-29
+        - RA-46
   - label: tondeuse
     synonyms: [tonte de pelouse, tondeuse autoportée, lawnmower]
     links:
@@ -229,8 +257,9 @@ entries:
       RG-42: le martelage
       RA-46: le martelage
     main:
-      label: 'martelage : expositions principales'
-      tables: [RG-69, RA-29]
+      tables:
+        - RG-69
+        - RA-29
   - label: frappe avec la paume
     synonyms: [main utilisée comme marteau]
     links:
@@ -250,8 +279,11 @@ entries:
       ]
     classes: [noise-woodworking, wood-dust]
     main:
-      label: 'machines à bois : expositions principales'
-      tables: [RG-42, RG-47, RA-36, RA-46]
+      tables:
+        - RG-42
+        - RG-47
+        - RA-36
+        - RA-46
   - label: engins de chantier
     synonyms:
       [
@@ -276,8 +308,9 @@ entries:
     synonyms: [conduite de tracteur, engins agricoles, moissonneuse-batteuse, ensileuse, tractor]
     classes: [tractor-driving, noise-farm-machinery]
     main:
-      label: 'tracteur : expositions principales'
-      tables: [RG-97, RA-57]
+      tables:
+        - RG-97
+        - RA-57
   - label: conduite de poids lourd
     synonyms: [camion, poids lourd, semi-remorque, conduite de camion]
     classes: [truck-driving]
@@ -294,8 +327,12 @@ entries:
       RG-73: concassage, broyage, tamisage
       RG-94: travaux de concassage
     main:
-      label: 'concassage : expositions principales'
-      tables: [RG-25, RG-42, RG-97, RA-22, RA-57]
+      tables:
+        - RG-25
+        - RG-42
+        - RG-97
+        - RA-22
+        - RA-57
   - label: sablage
     synonyms: [sableur, sableuse, grenaillage, grenailleur, décapage au jet de sable, sandblasting]
     classes: [lead-paint, upper-limb-movements]
@@ -305,8 +342,11 @@ entries:
       RA-22: poussières minérales renfermant de la silice cristalline
       RA-46: travaux sur métaux par percussion, abrasion ou projection
     main:
-      label: 'sablage, sableur : expositions principales'
-      tables: [RG-25, RG-42, RA-22, RA-46]
+      tables:
+        - RG-25
+        - RG-42
+        - RA-22
+        - RA-46
   - label: désamiantage
     synonyms: [déflocage, retrait d'amiante, décalorifugeage, asbestos removal]
     classes: [asbestos-removal]
@@ -324,8 +364,13 @@ entries:
     links:
       RG-70bis: technique de soudage
     main:
-      label: 'soudage, soudure : expositions principales'
-      tables: [RG-44, RG-61, RG-66, RG-71, RA-42, RA-45]
+      tables:
+        - RG-44
+        - RG-61
+        - RG-66
+        - RG-71
+        - RA-42
+        - RA-45
   - label: fumées de soudage
     synonyms: [fumées de soudure, welding fumes]
     classes: [arc-welding, cadmium-brazing]
@@ -335,8 +380,8 @@ entries:
       RG-70bis: technique de soudage
       RA-40: émanations d'oxyde de carbone provenant d'origines diverses
     main:
-      label: 'fumées de soudage : expositions principales'
-      tables: [RG-44]
+      tables:
+        - RG-44
   - label: brasage
     synonyms: [brasure, braseur]
     classes: [cadmium-brazing, lead-solder, rosin-flux]
@@ -366,8 +411,12 @@ entries:
       RA-8: dégraissage du matériel agricole
       RA-19bis: de nettoyage, de décapage
     main:
-      label: 'dégraissage, dégraisseur : expositions principales'
-      tables: [RG-12, RG-84, RG-101, RA-21, RA-48]
+      tables:
+        - RG-12
+        - RG-84
+        - RG-101
+        - RA-21
+        - RA-48
   - label: décapage de peintures
     synonyms: [décapeur de meubles, grattage de peintures, paint stripping]
     classes: [lead-paint, cleaning-solvents]
@@ -397,8 +446,18 @@ entries:
         methyl-methacrylate,
       ]
     main:
-      label: 'collage, encollage : expositions principales'
-      tables: [RG-51, RG-59, RG-62, RG-65, RG-66, RG-84, RA-41, RA-43, RA-44, RA-45, RA-48]
+      tables:
+        - RG-51
+        - RG-59
+        - RG-62
+        - RG-65
+        - RG-66
+        - RG-84
+        - RA-41
+        - RA-43
+        - RA-44
+        - RA-45
+        - RA-48
   - label: vidange de moteurs
     synonyms: [graissage, graisseur, lubrification]
     classes: [lubricants, used-engine-oil]
@@ -418,20 +477,31 @@ entries:
     synonyms: [désinfecteur, agent de désinfection, disinfection]
     classes: [disinfectants, formaldehyde-disinfection]
     main:
-      label: 'désinfection : expositions principales'
-      tables: [RG-43, RG-65, RG-66, RA-28, RA-44, RA-45]
+      tables:
+        - RG-43
+        - RG-65
+        - RG-66
+        - RA-28
+        - RA-44
+        - RA-45
   - label: épandage de pesticides
     synonyms: [traitement des cultures, pulvérisateur, sulfatage, crop spraying]
     classes: [pesticide-use, insecticide-use, herbicide-use]
     main:
-      label: 'épandage de pesticides, traitement des cultures : expositions principales'
-      tables: [RG-102, RA-58, RA-59, RA-61]
+      tables:
+        - RG-102
+        - RA-58
+        - RA-59
+        - RA-61
   - label: désherbage
     synonyms: [désherbage chimique]
     classes: [pesticide-use, herbicide-use]
     main:
-      label: 'désherbage : expositions principales'
-      tables: [RG-102, RA-58, RA-59, RA-61]
+      tables:
+        - RG-102
+        - RA-58
+        - RA-59
+        - RA-61
   - label: fumigation
     synonyms: [fumigateur, désinfection des sols]
     classes: [pesticide-use]
@@ -441,8 +511,8 @@ entries:
       RA-8: traitement des sols
       RA-23: traitement des sols
     main:
-      label: 'fumigation : expositions principales'
-      tables: [RG-26]
+      tables:
+        - RG-26
   - label: fenaison
     synonyms: [manipulation de foin, paillage, fourrage]
     classes: [mouldy-hay, allergenic-products]
@@ -470,8 +540,19 @@ entries:
       RG-68: léporidés, de petits rongeurs et d'animaux à fourrure
       RA-7: léporidés, de petits rongeurs et d'animaux à fourrure
     main:
-      label: 'contact avec les animaux, soins aux animaux, travail avec des animaux : expositions principales'
-      tables: [RG-19, RG-24, RG-46, RG-53, RG-66, RG-86, RA-5, RA-6, RA-15, RA-45, RA-49, RA-50]
+      tables:
+        - RG-19
+        - RG-24
+        - RG-46
+        - RG-53
+        - RG-66
+        - RG-86
+        - RA-5
+        - RA-6
+        - RA-15
+        - RA-45
+        - RA-49
+        - RA-50
   - label: contact avec le sang
     synonyms:
       [
@@ -489,8 +570,12 @@ entries:
     synonyms: [contact avec des patients]
     classes: [care-staff, infectious-patient-care]
     main:
-      label: 'contact avec des malades : expositions principales'
-      tables: [RG-40, RG-45, RG-76, RG-100, RA-33]
+      tables:
+        - RG-40
+        - RG-45
+        - RG-76
+        - RG-100
+        - RA-33
   - label: port de gants
     synonyms: [gants en caoutchouc]
     classes: [latex-gloves]
@@ -561,8 +646,8 @@ entries:
     classes:
       [arc-welding, cadmium-brazing, lead-paint, asbestos-heat-protection, incandescent-materials]
     main:
-      label: "soudage à l'arc, soudure à l'arc : expositions principales"
-      tables: [RG-44]
+      tables:
+        - RG-44
   - label: transpalette manuel
     synonyms: [transpalette, tire-palette]
     classes: [loads-storage, upper-limb-movements]

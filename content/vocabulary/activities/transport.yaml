@@ -23,22 +23,31 @@ entries:
       ]
     classes: [truck-driving, loads-freight, upper-limb-movements]
     main:
-      label: 'chauffeur routier, conductrice routière, conducteur routier, chauffeur poids lourd : expositions principales'
-      tables: [RG-97, RG-98, RA-57, RA-57bis]
+      tables:
+        - RG-97
+        - RG-98
+        - RA-57
+        - RA-57bis
   - label: chauffeur-livreur
     synonyms: [livreur, livreuse, conducteur-livreur, livraison, messagerie, delivery driver]
     classes: [loads-delivery, truck-driving, upper-limb-movements]
     main:
-      label: 'chauffeur-livreur, livreuse : expositions principales'
-      tables: [RG-97, RG-98, RA-57, RA-57bis]
+      tables:
+        - RG-97
+        - RG-98
+        - RA-57
+        - RA-57bis
   - label: chauffeur-citernier
     synonyms: [citernier, transport de carburant]
     classes: [truck-driving, petrol-handling, upper-limb-movements]
     links:
       RG-99: transport de gaz de pétrole liquéfié
     main:
-      label: 'chauffeur-citernier : expositions principales'
-      tables: [RG-4, RG-97, RA-19, RA-57]
+      tables:
+        - RG-4
+        - RG-97
+        - RA-19
+        - RA-57
   - label: conducteur de bus
     synonyms:
       [
@@ -66,8 +75,11 @@ entries:
     synonyms: [conducteur de chariot élévateur, magasinier-cariste, forklift driver]
     classes: [forklift-driving, loads-storage, upper-limb-movements]
     main:
-      label: 'cariste, conducteur de chariot élévateur : expositions principales'
-      tables: [RG-97, RG-98, RA-57, RA-57bis]
+      tables:
+        - RG-97
+        - RG-98
+        - RA-57
+        - RA-57bis
   - label: magasinier
     synonyms: [magasinière, gestionnaire de stock, réceptionnaire, storekeeper]
     classes: [loads-storage, forklift-driving, upper-limb-movements]
@@ -75,14 +87,20 @@ entries:
     synonyms: [agent de manutention, agent de quai, material handler]
     classes: [loads-storage, loads-freight, upper-limb-movements, kneeling]
     main:
-      label: 'manutentionnaire : expositions principales'
-      tables: [RG-57, RG-98, RA-39, RA-57bis]
+      tables:
+        - RG-57
+        - RG-98
+        - RA-39
+        - RA-57bis
   - label: préparateur de commandes
     synonyms: [préparatrice de commandes, préparation de commandes, picking, order picker]
     classes: [loads-storage, forklift-driving, upper-limb-movements, kneeling]
     main:
-      label: 'préparateur de commandes, préparatrice de commandes : expositions principales'
-      tables: [RG-57, RG-98, RA-39, RA-57bis]
+      tables:
+        - RG-57
+        - RG-98
+        - RA-39
+        - RA-57bis
   - label: logistique
     synonyms: [entrepôt, agent logistique, plateforme logistique, warehouse, logisticien]
     classes: [loads-storage, loads-freight, forklift-driving, upper-limb-movements]
@@ -92,8 +110,10 @@ entries:
     links:
       RG-98: dans le déménagement, les garde-meubles
     main:
-      label: 'déménageur, déménageuse, déménagement : expositions principales'
-      tables: [RG-57, RG-98, RA-39]
+      tables:
+        - RG-57
+        - RG-98
+        - RA-39
   - label: docker
     synonyms: [manutention portuaire, ouvrier portuaire, dockworker]
     classes:
@@ -105,8 +125,11 @@ entries:
       RG-30ter: utilisation d'amiante en vrac
       RA-4: chargement, déchargement ou transport de marchandises
     main:
-      label: 'docker, manutention portuaire : expositions principales'
-      tables: [RG-30, RG-57, RG-97, RG-98]
+      tables:
+        - RG-30
+        - RG-57
+        - RG-97
+        - RG-98
   - label: pontier
     synonyms: [pontière, pont roulant, portiqueur, conducteur de portique]
     classes: [crane-operation]
@@ -127,14 +150,14 @@ entries:
     synonyms: [pilote de ligne, pilote d'hélicoptère, aviateur, mécanicien navigant, pilot]
     classes: [flight-duty, noise-aircraft]
     main:
-      label: "pilote d'avion : expositions principales"
-      tables: [RG-83]
+      tables:
+        - RG-83
   - label: hôtesse de l'air
     synonyms: [steward, personnel navigant, PNC, flight attendant]
     classes: [flight-duty, noise-aircraft, raised-arms]
     main:
-      label: "hôtesse de l'air, steward, personnel navigant : expositions principales"
-      tables: [RG-83]
+      tables:
+        - RG-83
   - label: conducteur de train
     synonyms: [conductrice de train, conducteur de locomotive, train driver]
     classes: [noise-engines]
@@ -142,5 +165,8 @@ entries:
     synonyms: [dépanneur automobile]
     classes: [truck-driving, lubricants, upper-limb-movements, kneeling]
     main:
-      label: 'dépanneur-remorqueur : expositions principales'
-      tables: [RG-57, RG-97, RA-39, RA-57]
+      tables:
+        - RG-57
+        - RG-97
+        - RA-39
+        - RA-57

@@ -19,9 +19,19 @@ entries:
         asbestos-cutting,
       ]
     main:
-      label: 'menuisier, menuisière : expositions principales'
       tables:
-        [RG-42, RG-47, RG-57, RG-69, RG-79, RG-98, RA-29, RA-36, RA-39, RA-46, RA-53, RA-57bis]
+        - RG-42
+        - RG-47
+        - RG-57
+        - RG-69
+        - RG-79
+        - RG-98
+        - RA-29
+        - RA-36
+        - RA-39
+        - RA-46
+        - RA-53
+        - RA-57bis
   - label: menuiserie
     synonyms: [menuisier poseur, agenceur]
     classes:
@@ -40,9 +50,19 @@ entries:
         asbestos-cutting,
       ]
     main:
-      label: 'menuiserie, menuisier poseur, agenceur : expositions principales'
       tables:
-        [RG-42, RG-47, RG-57, RG-69, RG-79, RG-98, RA-29, RA-36, RA-39, RA-46, RA-53, RA-57bis]
+        - RG-42
+        - RG-47
+        - RG-57
+        - RG-69
+        - RG-79
+        - RG-98
+        - RA-29
+        - RA-36
+        - RA-39
+        - RA-46
+        - RA-53
+        - RA-57bis
   - label: menuisier aluminium
     synonyms: [menuisier alu]
     classes: [noise-metalwork, hammer-drills, upper-limb-movements, loads-construction]
@@ -70,8 +90,19 @@ entries:
     links:
       RG-10: vernissage d'ébénisterie
     main:
-      label: 'ébéniste, ébénisterie : expositions principales'
-      tables: [RG-42, RG-47, RG-57, RG-62, RG-69, RG-84, RA-29, RA-36, RA-39, RA-43, RA-46, RA-48]
+      tables:
+        - RG-42
+        - RG-47
+        - RG-57
+        - RG-62
+        - RG-69
+        - RG-84
+        - RA-29
+        - RA-36
+        - RA-39
+        - RA-43
+        - RA-46
+        - RA-48
   - label: scieur
     synonyms: [scieuse, scierie, ouvrier de scierie, sawmill, déligneur]
     classes:
@@ -90,32 +121,55 @@ entries:
       RA-13bis: traitements des bois coupés
       RA-56: manipulation et de sciage du bois
     main:
-      label: 'scieur, scieuse, ouvrier de scierie, déligneur : expositions principales'
-      tables: [RG-42, RG-47, RG-57, RG-98, RA-36, RA-39, RA-46, RA-57bis]
+      tables:
+        - RG-42
+        - RG-47
+        - RG-57
+        - RG-98
+        - RA-36
+        - RA-39
+        - RA-46
+        - RA-57bis
   - label: toupilleur
     synonyms: [opérateur sur machines à bois, tourneur sur bois, sculpteur sur bois, woodworker]
     classes: [wood-dust, noise-woodworking, repeated-gripping]
     main:
-      label: 'toupilleur : expositions principales'
-      tables: [RG-47, RA-36]
+      tables:
+        - RG-47
+        - RA-36
   - label: tonnelier
     synonyms: [tonnelière, tonnellerie, merrandier, cooper]
     classes: [wood-dust, noise-woodworking, hammering, upper-limb-movements, loads-manufacturing]
     main:
-      label: 'tonnelier, tonnelière, tonnellerie : expositions principales'
-      tables: [RG-42, RG-47, RG-57, RG-69, RA-29, RA-36, RA-39, RA-46]
+      tables:
+        - RG-42
+        - RG-47
+        - RG-57
+        - RG-69
+        - RA-29
+        - RA-36
+        - RA-39
+        - RA-46
   - label: luthier
     synonyms: [luthière, facteur d'instruments]
     classes: [wood-dust, solvent-coatings, hand-movements]
     main:
-      label: 'luthier : expositions principales'
-      tables: [RG-47, RG-57, RA-36, RA-39]
+      tables:
+        - RG-47
+        - RG-57
+        - RA-36
+        - RA-39
   - label: fabricant de palettes
     synonyms: [caisserie, réparateur de palettes, palettier]
     classes: [wood-dust, noise-woodworking, nailers, upper-limb-movements, loads-manufacturing]
     main:
-      label: 'fabricant de palettes, caisserie : expositions principales'
-      tables: [RG-42, RG-47, RG-57, RA-36, RA-39, RA-46]
+      tables:
+        - RG-42
+        - RG-47
+        - RG-57
+        - RA-36
+        - RA-39
+        - RA-46
   - label: fabrication de panneaux
     synonyms: [usine de contreplaqué, fabrication d'aggloméré, lamellé-collé]
     classes:
@@ -123,8 +177,12 @@ entries:
     links:
       RG-43bis: fabrication des panneaux de bois
     main:
-      label: 'fabrication de panneaux, usine de contreplaqué : expositions principales'
-      tables: [RG-43, RG-43bis, RG-47, RA-28, RA-36]
+      tables:
+        - RG-43
+        - RG-43bis
+        - RG-47
+        - RA-28
+        - RA-36
   - label: charpentier de marine
     synonyms: [menuisier naval, shipwright]
     classes:
@@ -139,8 +197,14 @@ entries:
         kneeling,
       ]
     main:
-      label: 'charpentier de marine : expositions principales'
-      tables: [RG-30, RG-42, RG-47, RG-57, RA-36, RA-39, RA-46]
+      tables:
+        - RG-30
+        - RG-42
+        - RG-47
+        - RG-57
+        - RA-36
+        - RA-39
+        - RA-46
   - label: vernisseur
     synonyms: [vernisseuse, laqueur, vernissage, laquage]
     classes:
@@ -155,8 +219,13 @@ entries:
     links:
       RG-43: emploi et manipulation de l'aldéhyde formique
     main:
-      label: 'vernisseur, vernisseuse, laqueur : expositions principales'
-      tables: [RG-57, RG-62, RG-84, RA-39, RA-43, RA-48]
+      tables:
+        - RG-57
+        - RG-62
+        - RG-84
+        - RA-39
+        - RA-43
+        - RA-48
   - label: traitement du bois
     synonyms: [traitement des charpentes, imprégnation du bois, traitement anti-termites]
     classes: [wood-preservatives, pesticide-use, coal-tar, cleaning-solvents]
@@ -170,16 +239,25 @@ entries:
       RA-34: chromates et bichromates alcalins
       RA-36: manipulation, traitement et usinage des bois
     main:
-      label: 'traitement du bois, traitement des charpentes, imprégnation du bois, traitement anti-termites : expositions principales'
-      tables: [RG-14, RG-20, RG-102, RA-10, RA-13, RA-13bis, RA-58, RA-59, RA-61]
+      tables:
+        - RG-14
+        - RG-20
+        - RG-102
+        - RA-10
+        - RA-13
+        - RA-13bis
+        - RA-58
+        - RA-59
+        - RA-61
   - label: tapissier
     synonyms: [tapissière, tapissier d'ameublement, matelassier, upholsterer]
     classes: [upper-limb-movements, nailers, solvent-coatings]
     links:
       RG-66: emploi de plumes et de duvets
     main:
-      label: 'tapissier, tapissière : expositions principales'
-      tables: [RG-57, RA-39]
+      tables:
+        - RG-57
+        - RA-39
   - label: vannier
     synonyms: [vannière, vannerie, rempailleur]
     classes: [repeated-gripping]
@@ -198,8 +276,14 @@ entries:
       RG-66bis: filatures du coton
       RA-54: poussière de coton, lin, chanvre
     main:
-      label: 'industrie textile, ouvrier du textile, ouvrière du textile : expositions principales'
-      tables: [RG-42, RG-57, RG-66, RG-90, RA-39, RA-45, RA-54]
+      tables:
+        - RG-42
+        - RG-57
+        - RG-66
+        - RG-90
+        - RA-39
+        - RA-45
+        - RA-54
   - label: fileur
     synonyms: [fileuse, filature, cardeur, cardeuse, bobineuse, ourdisseur, spinner]
     classes: [plant-fibre-dust, upper-limb-movements]
@@ -208,8 +292,11 @@ entries:
       RG-42: peigneuses, machines à filer
       RG-66bis: filatures du coton
     main:
-      label: 'fileur, fileuse, filature : expositions principales'
-      tables: [RG-42, RG-66, RG-90, RA-45]
+      tables:
+        - RG-42
+        - RG-66
+        - RG-90
+        - RA-45
   - label: tisserand
     synonyms:
       [tisserande, tisseur, tisseuse, tissage, métier à tisser, weaver, tulliste, passementier]
@@ -223,8 +310,9 @@ entries:
     links:
       RA-54: teillage
     main:
-      label: 'teilleur : expositions principales'
-      tables: [RG-90, RA-54]
+      tables:
+        - RG-90
+        - RA-54
   - label: teinturier
     synonyms: [teinturière, teinture textile, ennoblisseur, ennoblissement textile, dyer]
     classes: [industrial-dyes, upper-limb-movements]
@@ -232,8 +320,12 @@ entries:
       RG-10: mordants en teinture
       RG-10bis: emploi de chromates et bichromates alcalins
     main:
-      label: 'teinturier, teinturière : expositions principales'
-      tables: [RG-15, RG-15bis, RG-15ter, RG-66, RA-45]
+      tables:
+        - RG-15
+        - RG-15bis
+        - RG-15ter
+        - RG-66
+        - RA-45
   - label: apprêteur textile
     synonyms: [apprêteuse, apprêt des tissus]
     links:
@@ -278,8 +370,13 @@ entries:
       RG-12: tétrachloroéthylène
       RA-21: tétrachloroéthylène
     main:
-      label: 'pressing, nettoyage à sec : expositions principales'
-      tables: [RG-12, RG-57, RG-84, RA-21, RA-39, RA-48]
+      tables:
+        - RG-12
+        - RG-57
+        - RG-84
+        - RA-21
+        - RA-39
+        - RA-48
   - label: blanchisseur
     synonyms:
       [
@@ -295,8 +392,14 @@ entries:
     links:
       RG-66bis: utilisation de détergents et de lessives
     main:
-      label: 'blanchisseur, blanchisseuse, blanchisserie, lingère : expositions principales'
-      tables: [RG-57, RG-65, RG-66, RG-76, RA-39, RA-44, RA-45]
+      tables:
+        - RG-57
+        - RG-65
+        - RG-66
+        - RG-76
+        - RA-39
+        - RA-44
+        - RA-45
   - label: repasseur
     synonyms: [repasseuse, repassage]
     classes: [upper-limb-movements]
@@ -313,8 +416,17 @@ entries:
       RA-28bis: traitement des peaux
       RA-34: traitement des peaux
     main:
-      label: 'tanneur, tanneuse, tannerie, tannage, mégissier, mégisserie, corroyeur : expositions principales'
-      tables: [RG-10, RG-15ter, RG-18, RG-43, RG-57, RG-88, RA-4, RA-28, RA-34, RA-39]
+      tables:
+        - RG-10
+        - RG-15ter
+        - RG-18
+        - RG-43
+        - RG-57
+        - RG-88
+        - RA-4
+        - RA-28
+        - RA-34
+        - RA-39
   - label: cordonnier
     synonyms: [cordonnière, cordonnerie, bottier, industrie de la chaussure, shoemaker]
     classes:
@@ -330,8 +442,15 @@ entries:
     links:
       RG-65: résines dérivées du para-tert-butylphénol
     main:
-      label: 'cordonnier, cordonnière, cordonnerie : expositions principales'
-      tables: [RG-57, RG-59, RG-65, RG-84, RA-39, RA-41, RA-44, RA-48]
+      tables:
+        - RG-57
+        - RG-59
+        - RG-65
+        - RG-84
+        - RA-39
+        - RA-41
+        - RA-44
+        - RA-48
   - label: maroquinier
     synonyms:
       [
@@ -346,8 +465,13 @@ entries:
       ]
     classes: [hexane-adhesives, solvent-coatings, hammering, upper-limb-movements]
     main:
-      label: 'maroquinier, maroquinière, maroquinerie : expositions principales'
-      tables: [RG-57, RG-59, RG-84, RA-39, RA-41, RA-48]
+      tables:
+        - RG-57
+        - RG-59
+        - RG-84
+        - RA-39
+        - RA-41
+        - RA-48
   - label: fourreur
     synonyms: [pelletier, pelleterie, chapelier, feutrier, furrier]
     classes: [furs, hand-movements]
@@ -355,8 +479,10 @@ entries:
       RG-2: feutrage des poils sécrétés
       RA-12: manipulation de poils d'animaux
     main:
-      label: 'fourreur : expositions principales'
-      tables: [RG-66, RG-66bis, RA-45]
+      tables:
+        - RG-66
+        - RG-66bis
+        - RA-45
   - label: taxidermiste
     synonyms: [taxidermie, empailleur]
     classes: [furs, raw-hides, rabies-suspect-animals]
@@ -367,8 +493,14 @@ entries:
       RA-12: traitement de peaux
       RA-28: traitement des peaux
     main:
-      label: 'taxidermiste : expositions principales'
-      tables: [RG-2, RG-20, RG-43, RG-66, RA-12, RA-28, RA-45]
+      tables:
+        - RG-2
+        - RG-20
+        - RG-43
+        - RG-66
+        - RA-12
+        - RA-28
+        - RA-45
   - label: plumassier
     synonyms: [plumassière, fabrication de couettes]
     classes: [birds]
@@ -403,5 +535,14 @@ entries:
         loads-manufacturing,
       ]
     main:
-      label: 'industrie du bois, ouvrier du bois, métiers du bois : expositions principales'
-      tables: [RG-42, RG-47, RG-57, RG-69, RG-98, RA-29, RA-36, RA-39, RA-46, RA-57bis]
+      tables:
+        - RG-42
+        - RG-47
+        - RG-57
+        - RG-69
+        - RG-98
+        - RA-29
+        - RA-36
+        - RA-39
+        - RA-46
+        - RA-57bis

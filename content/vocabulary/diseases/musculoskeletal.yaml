@@ -238,6 +238,7 @@ entries:
         compression du nerf ulnaire,
         neuropathie ulnaire,
         ulnar nerve entrapment,
+        nerf cubital coincé,
       ]
     links:
       RG-57: [Syndrome canalaire du nerf ulnaire, Syndrome de la loge de Guyon]

@@ -104,12 +104,20 @@ entries:
     synonyms: [phosphorism]
     links: { RG-5: nécrose du maxillaire inférieur }
   - label: oxycarbonisme
-    synonyms: [intoxication oxycarbonée, carboxyhémoglobine, HbCO, carbon monoxide poisoning]
+    synonyms:
+      [
+        intoxication oxycarbonée,
+        carboxyhémoglobine,
+        HbCO,
+        carbon monoxide poisoning,
+        intoxication au CO,
+      ]
     links:
       RG-12: intoxication oxycarbonnée
       RG-64: Intoxication professionnelle par l'oxyde de carbone
       RA-21: intoxication oxycarbonée
       RA-40: Intoxication professionnelle par l'oxyde de carbone
+    main: { label: intoxication par l'oxyde de carbone inhalé, tables: [RG-64, RA-40] }
   - label: syndrome cholinergique
     synonyms:
       [

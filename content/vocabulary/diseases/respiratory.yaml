@@ -299,7 +299,13 @@ entries:
       RA-22: tuberculose et autre mycobactériose
   - label: anthracose
     synonyms:
-      [pneumoconiose du houilleur, anthraco-silicose, black lung, coal workers' pneumoconiosis]
+      [
+        pneumoconiose du houilleur,
+        anthraco-silicose,
+        black lung,
+        coal workers' pneumoconiosis,
+        poumon noir,
+      ]
     links: { RG-25: Affections dues à l'inhalation de poussières de houille }
   - label: schistose
     synonyms: [slate pneumoconiosis]
@@ -543,7 +549,14 @@ entries:
       RG-30: plaques calcifiées ou non péricardiques
       RA-47: plaques calcifiées ou non péricardiques
   - label: épaississement pleural
-    synonyms: [épaississement de la plèvre, pachypleurite, fibrose pleurale, pleural thickening]
+    synonyms:
+      [
+        épaississement de la plèvre,
+        pachypleurite,
+        fibrose pleurale,
+        pleural thickening,
+        épaississements pleuraux,
+      ]
     links:
       RG-30: épaississement de la plèvre viscérale
       RA-47: épaississement de la plèvre viscérale
