@@ -11,10 +11,11 @@ function createGroup(field, vocabulary, terms, tableIds, links = [], parentName 
   return { field, vocabulary, terms, tableIds, links, parentName };
 }
 
+/** The path of a synonym omits the parenthesis of a label, which lists its other forms. */
 function createEntryGroups(field, entries) {
   return entries.flatMap(({ label, name = label, synonyms, tableIds, links }) => [
     createGroup(field, field, [name], tableIds, links),
-    createGroup('synonym', field, synonyms, tableIds, links, name),
+    createGroup('synonym', field, synonyms, tableIds, links, label?.split(' (')[0] ?? name),
   ]);
 }
 

@@ -3,13 +3,15 @@ import { foldPlural, GRAMMAR_STOP_WORDS } from './normalize.js';
 /** Words that people add to a query and that select no table. */
 const DOMAIN_STOP_WORDS = [
   'maladies pathologies affections syndromes troubles problemes symptomes douleurs mal maux',
-  'professionnels professionnelles professionels professionelles pro mp tableaux regimes',
+  'professionnels professionnelles professionels professionelles pro mp tableaux',
+  'regimes general agricoles msa cpam secu inrs',
   'expositions exposes exposees risques origine causes causees provoques provoquees suite',
   'lie lies liees liee due dues dus reconnaissance reconnus reconnues declaration',
   'travail travaille travailler boulot metiers profession salaries salariees anciens anciennes',
   'gauches droits droites bilateral bilaterales bilateraux severes graves operes operees',
+  'operations usure coinces coincees',
   'apprentis apprenties interimaires polyvalents polyvalentes retraites retraitees',
-  'je j ai suis mon ma mes est ce que qui qu quels quelles il elle comme depuis apres souffre',
+  'je j ai suis mon ma mes est ce que qui qu quels quelles il elle comme contre depuis apres souffre',
   'occupational diseases exposure left right pain table the of in to from and for',
 ].flatMap((line) => line.split(' '));
 

@@ -42,7 +42,9 @@ export function splitAtMatch(text, words) {
 }
 
 /** Returns the matched words of `match.term` with a few whole words on each side, on one line. */
-export function createExcerpt({ term, words }) {
+export function createExcerpt({ term, words, field, matchType }) {
+  if (matchType === 'exact' || field === 'tableNumber')
+    return { before: '', matched: term, after: '' };
   let { before, matched, after } = splitAtMatch(term, words);
   if (before.length > EXCERPT_LEAD_LENGTH * 1.5) {
     before = `… ${before.slice(-EXCERPT_LEAD_LENGTH).replace(/^\S*\s/, '')}`;

@@ -1,6 +1,8 @@
 import { isValidCasNumber } from '../content/casNumber.js';
+import { removeDomainStopWords } from './domainWords.js';
 import { addMatches, createMatch, intersectMatches } from './matches.js';
-import { matchQuery } from './matchQuery.js';
+import { matchWords } from './matchWords.js';
+import { normalizeText } from './normalize.js';
 import { parseCasNumbers } from './parseCasNumbers.js';
 
 function collectMatches(hits) {
@@ -70,8 +72,13 @@ export function matchCasNumbers(searchIndex, query) {
   }
 
   let matchesByTableId = collectMatches(hits);
-  if (casNumbers.length <= 1 && !remainder.includes('%')) {
-    const textMatches = matchQuery(searchIndex.tables, remainder).matchesByTableId;
+  if (casNumbers.length <= 1) {
+    // Text with figures is a line of a safety data sheet: its "30 %" must not match "30 jours".
+    const words = /\d/.test(remainder) ? [] : normalizeText(remainder).words;
+    const textMatches = matchWords(
+      searchIndex.tables.termIndex,
+      removeDomainStopWords(words),
+    ).matchesByTableId;
     const narrowedMatches = intersectMatches(matchesByTableId, textMatches);
     if (narrowedMatches.size > 0) matchesByTableId = narrowedMatches;
     // With no complete number, other text is never ignored: "amiante 1997" is no CAS query.

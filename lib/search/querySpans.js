@@ -56,15 +56,20 @@ function findAllSpans(termIndex, words) {
 export function findQuerySpans(termIndex, queryWords) {
   const keywords = removeDomainStopWords(queryWords);
   const words = (keywords.length > 0 ? keywords : queryWords).slice(0, MAX_WORD_COUNT);
-  if (words.length < queryWords.length && queryWords.length <= MAX_WORD_COUNT) {
-    const span = createSpan(termIndex, queryWords);
-    if (span.isTerm) return { words: queryWords, spans: [span], requiredMask: span.wordMask };
-  }
+  const literalSpan =
+    words.length < queryWords.length
+      ? createSpan(termIndex, queryWords.slice(0, MAX_WORD_COUNT))
+      : null;
+  if (literalSpan?.isTerm)
+    return { words: literalSpan.words, spans: [literalSpan], requiredMask: literalSpan.wordMask };
+
   const spans = findAllSpans(termIndex, words);
   const fullMask = 2 ** words.length - 1;
   if (spans[0]?.wordMask === fullMask && spans[0].isTerm) {
     return { words, spans: [spans[0]], requiredMask: fullMask };
   }
+  // Official text pasted as it is matches with its stop words.
+  if (literalSpan?.hits.length > 0) spans.push({ ...literalSpan, wordMask: fullMask });
   const isLastOptional =
     words.length > 1 && words.at(-1) === queryWords.at(-1) && isOptionalLastWord(words.at(-1));
   return { words, spans, requiredMask: isLastOptional ? fullMask >> 1 : fullMask };

@@ -28,13 +28,8 @@ function explainCasOutcome({ groupsByCasNumber, tables }, outcome) {
   const notices = casNumbers
     .filter(({ status }) => status !== 'found')
     .map(({ casNumber, status }) => ({ code: CAS_NOTICE_CODES[status], casNumber }));
-  const invalidNumbers = casNumbers
-    .filter(({ status }) => status === 'invalid')
-    .map(({ casNumber }) => casNumber);
-  let suggestions = [];
-  if (invalidNumbers.length > 0) {
-    suggestions = suggestCasNumbers(groupsByCasNumber, invalidNumbers);
-  } else if (matchesByTableId.size === 0) {
+  let suggestions = suggestCasNumbers(groupsByCasNumber, casNumbers);
+  if (suggestions.length === 0 && matchesByTableId.size === 0) {
     suggestions = suggestQueries(tables, remainder, matchQuery(tables, remainder));
   }
   return { casNumbers, notices, suggestions };
@@ -83,7 +78,11 @@ export function searchTables(searchIndex, rawQuery, options) {
   const details = casOutcome
     ? explainCasOutcome(searchIndex, outcome)
     : explainTextOutcome(searchIndex, outcome, query);
-  for (const tableId of findPendingTableIds(searchIndex, query, outcome.matchesByTableId)) {
+  for (const tableId of findPendingTableIds(
+    searchIndex,
+    casOutcome ? '' : query,
+    outcome.matchesByTableId,
+  )) {
     details.notices.push({ code: 'pending_amendment', tableId });
   }
   return createResponse(searchIndex, outcome.matchesByTableId, options, details);

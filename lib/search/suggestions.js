@@ -68,17 +68,23 @@ export function suggestQueries(tables, query, outcome) {
     .map((text) => ({ query: text, label: text }));
 }
 
-/** Suggests the catalogue numbers that are one typing error away from `invalidNumbers`. */
-export function suggestCasNumbers(groupsByCasNumber, invalidNumbers) {
-  const suggestions = [];
-  const checkedNumbers = invalidNumbers.slice(0, MAX_SUGGESTION_COUNT);
-  groupsByCasNumber.forEach(({ parentName }, casNumber) => {
-    const isNear = (invalidNumber) =>
-      Math.abs(invalidNumber.length - casNumber.length) <= 1 &&
-      countTypingErrors(invalidNumber, casNumber) === 1;
-    if (checkedNumbers.some(isNear)) {
-      suggestions.push({ query: casNumber, label: `${casNumber} (${parentName})` });
-    }
-  });
-  return suggestions.slice(0, MAX_SUGGESTION_COUNT);
+/**
+ * Suggests the catalogue numbers that are one typing error away from an invalid one of `casNumbers`.
+ * The suggested query keeps the other numbers.
+ */
+export function suggestCasNumbers(groupsByCasNumber, casNumbers) {
+  const listSuggestions = (invalidEntry) =>
+    [...groupsByCasNumber.keys()]
+      .filter((casNumber) => countTypingErrors(invalidEntry.casNumber, casNumber) === 1)
+      .map((casNumber) => ({
+        query: casNumbers
+          .map((entry) => (entry === invalidEntry ? casNumber : entry.casNumber))
+          .join(', '),
+        label: `${casNumber} (${groupsByCasNumber.get(casNumber).parentName})`,
+      }));
+  return casNumbers
+    .filter(({ status }) => status === 'invalid')
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .flatMap(listSuggestions)
+    .slice(0, MAX_SUGGESTION_COUNT);
 }

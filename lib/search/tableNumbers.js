@@ -2,7 +2,7 @@ import { foldCharacters } from '../content/foldText.js';
 import { addMatches } from './matches.js';
 import { getPoints } from './scoring.js';
 
-const SCHEME = '(t?r[ga]|regime (?:general|agricole)|(?:general|agricultural) scheme)';
+const SCHEME = '(t?r[ga]|msa|(?:regime )?(?:general|agricole|agricultural)(?: scheme)?)';
 const KEYWORD = '(?:tableaux?|tables?|tab|tmp|mp|t|numero|no|n)';
 const GAP = '[\\s.,:°#(-]*';
 

@@ -1,0 +1,766 @@
+# Model-labelled queries. `expected`: the tables that must be among the first 10 of their scheme
+# (for a misspelling, after its first suggestion). `first`: the main table of the general scheme.
+cas:
+  - { query: '7681-52-9', expected: [RG-65], first: RG-65 }
+  - { query: '111-76-2', expected: [RG-84, RA-48], first: RG-84 }
+  - { query: '868-77-9', expected: [RG-65], first: RG-65 }
+  - { query: '7778-44-1', expected: [RG-20, RA-10] }
+  - { query: '7487-94-7', expected: [RG-2, RA-12], first: RG-2 }
+  - { query: '110-54-3', expected: [RG-59, RA-41], first: RG-59 }
+  - { query: '78-93-3', expected: [RG-84, RA-48], first: RG-84 }
+  - { query: '91-59-8', expected: [RG-15ter], first: RG-15ter }
+  - { query: '67-66-3', expected: [RG-12, RA-21] }
+  - { query: '1313-13-9', expected: [RG-39], first: RG-39 }
+  - { query: '542-88-1', expected: [RG-81], first: RG-81 }
+  - { query: '12070-12-1', expected: [RG-70bis, RG-70ter] }
+  - { query: '75-15-0', expected: [RG-22, RA-8], first: RG-22 }
+  - { query: '75-01-4', expected: [RG-52, RG-52bis] }
+  - { query: '101-68-8', expected: [RG-62, RA-43], first: RG-62 }
+  - { query: '62-38-4', expected: [RG-2, RA-12], first: RG-2 }
+  - { query: '111-30-8', expected: [RG-65, RG-66] }
+  - { query: '108-88-3', expected: [RG-4bis, RG-84, RA-19bis, RA-48] }
+  - { query: '14808-60-7', expected: [RG-25, RA-22], first: RG-25 }
+  - { query: '630-08-0', expected: [RG-64, RA-40], first: RG-64 }
+  - { query: '98-95-3', expected: [RG-13], first: RG-13 }
+  - { query: '7784-42-1', expected: [RG-21], first: RG-21 }
+  - { query: '74-83-9', expected: [RG-26, RA-23], first: RG-26 }
+  - { query: '64175', expected: [RG-84, RA-48], first: RG-84 }
+  - { query: '12001-29-5', expected: [RG-30, RG-30bis, RG-30ter, RA-47, RA-47bis] }
+  - { query: '8050-09-7', expected: [RG-65, RG-66] }
+  - { query: '123-86-4', expected: [RG-84, RA-48], first: RG-84 }
+  - { query: '107-06-2', expected: [RG-12, RA-21] }
+  - { query: '7664-39-3', expected: [RG-32], first: RG-32 }
+  - { query: '1309-64-4', expected: [RG-73], first: RG-73 }
+  - { query: '88-85-7', expected: [RG-14, RA-13] }
+  - { query: '7784-46-5', expected: [RG-20, RA-10] }
+  - { query: '141-43-5', expected: [RG-49, RG-49bis] }
+  - { query: '79-34-5', expected: [RG-3, RA-21], first: RG-3 }
+  - { query: '85-44-9', expected: [RG-66, RG-66bis] }
+  - { query: '92-67-1', expected: [RG-15ter], first: RG-15ter }
+  - { query: '1390-65-4', expected: [RG-66] }
+  - { query: '1327-53-3', expected: [RG-20, RG-20bis, RA-10] }
+  - { query: 'n° CAS : 71-43-2', expected: [RG-4, RG-4bis, RA-19, RA-19bis], first: RG-4 }
+  - { query: '000074-87-3', expected: [RG-27], first: RG-27 }
+  - { query: '2634-33-5', expected: [RG-65, RG-66] }
+  - { query: '1317-36-8', expected: [RG-1, RA-18], first: RG-1 }
+  - { query: '1071-83-6', expected: [RG-102, RA-58, RA-59, RA-61] }
+  - { query: '2921-88-2', expected: [RG-34, RA-11] }
+  - { query: '7440-43-9', expected: [RG-61, RG-61bis, RA-42] }
+  - { query: 'CAS 67-63-0', expected: [RG-84, RA-48], first: RG-84 }
+  - { query: '106-99-0', expected: [RG-99], first: RG-99 }
+  - { query: '1332-21-4', expected: [RG-30, RG-30bis, RG-30ter, RA-47, RA-47bis] }
+  - { query: '64742-48-9', expected: [RG-84, RA-48], first: RG-84 }
+  - { query: 'CAS: 14464-46-1', expected: [RG-25, RA-22], first: RG-25 }
+  - { query: '7440-48-4', expected: [RG-70, RG-70bis, RG-70ter] }
+  - { query: '10588–01–9', expected: [RG-10, RG-10bis, RG-10ter, RA-34] }
+  - { query: '8018-01-7', expected: [RG-102, RA-58, RA-59, RA-61] }
+  - { query: '100-42-5', expected: [RG-84, RG-66, RA-48] }
+  - { query: '26471-62-5', expected: [RG-62, RA-43], first: RG-62 }
+  - { query: '143-50-0', expected: [RG-102, RA-61] }
+  - { query: '7439-92-1', expected: [RG-1, RA-18], first: RG-1 }
+  - { query: '65996-93-2', expected: [RG-16, RG-16bis, RA-35, RA-35bis] }
+  - { query: '55-63-0', expected: [RG-72], first: RG-72 }
+  - { query: '106-50-3', expected: [RG-15bis] }
+  - { query: '87-86-5', expected: [RG-14, RA-13] }
+  - { query: '14807-96-6', expected: [RG-25, RA-22], first: RG-25 }
+  - { query: '100-63-0', expected: [RG-50], first: RG-50 }
+  - { query: 'Xylène 1330-20-7 10-25 %', expected: [RG-4bis, RG-84, RA-19bis, RA-48] }
+  - { query: '92-87-5', expected: [RG-15ter], first: RG-15ter }
+  - { query: '106-94-5', expected: [RG-12, RA-21] }
+  - { query: '25068-38-6', expected: [RG-51], first: RG-51 }
+  - { query: '1689-84-5', expected: [RG-14, RA-13] }
+  - { query: '71-55-6', expected: [RG-12, RG-84, RA-21] }
+  - { query: '4098-71-9', expected: [RG-62, RA-43], first: RG-62 }
+  - { query: '141-78-6', expected: [RG-84, RA-48], first: RG-84 }
+  - { query: '62-53-3', expected: [RG-15, RG-15bis] }
+  - { query: '98-00-0', expected: [RG-74], first: RG-74 }
+  - { query: '9014-01-1', expected: [RG-63], first: RG-63 }
+  - { query: '127-18-4', expected: [RG-12, RG-84, RA-21] }
+  - { query: '1333-82-0', expected: [RG-10, RG-10bis, RG-10ter, RA-34] }
+  - { query: '95-53-4', expected: [RG-15ter] }
+  - { query: '80-62-6', expected: [RG-82], first: RG-82 }
+  - { query: '108-90-7', expected: [RG-9] }
+  - { query: '109 - 99 - 9', expected: [RG-84, RA-48], first: RG-84 }
+  - { query: '56-23-5', expected: [RG-11, RA-21], first: RG-11 }
+  - {
+      query: 'Acétate de n-butyle CAS 123-86-4 25-50 % / MDI CAS 101-68-8 < 1 %',
+      expected: [RG-62, RG-84, RA-43, RA-48],
+    }
+  - { query: '118-74-1', expected: [RG-9] }
+  - { query: '7786-81-4', expected: [RG-37, RG-37bis] }
+  - { query: '2855-13-2', expected: [RG-49, RG-49bis] }
+  - { query: '68-12-2', expected: [RG-84, RA-48], first: RG-84 }
+  - { query: '7440-41-7', expected: [RG-33], first: RG-33 }
+  - { query: '7778-50-9', expected: [RG-10, RG-10bis, RG-10ter, RA-34] }
+  - { query: '1675-54-3', expected: [RG-51], first: RG-51 }
+  - { query: '7727-54-0', expected: [RG-65, RG-66] }
+substance:
+  - { query: 'amoxicilline', expected: [RG-41], first: RG-41 }
+  - { query: 'amines aromatiques', expected: [RG-15, RG-15bis, RG-15ter] }
+  - { query: 'pesticides', expected: [RG-102, RA-58, RA-59, RA-61] }
+  - { query: 'silice cristalline', expected: [RG-25, RA-22], first: RG-25 }
+  - { query: 'n-hexane', expected: [RG-59, RA-41], first: RG-59 }
+  - { query: 'fumées de soudage', expected: [RG-44] }
+  - { query: 'huile de décoffrage', expected: [RG-36, RA-25] }
+  - { query: 'farine de blé', expected: [RG-66, RA-45] }
+  - { query: 'colle cyanoacrylate', expected: [RG-66] }
+  - { query: 'pyralène', expected: [RG-9], first: RG-9 }
+  - { query: 'mercaptobenzothiazole', expected: [RG-65] }
+  - { query: 'béryllium', expected: [RG-33], first: RG-33 }
+  - { query: 'halothane', expected: [RG-89], first: RG-89 }
+  - { query: 'formol', expected: [RG-43, RG-43bis, RA-28, RA-28bis] }
+  - { query: 'arsénite de sodium', expected: [RA-10, RG-20] }
+  - { query: 'henné', expected: [RG-66] }
+  - { query: 'TNT', expected: [RG-13], first: RG-13 }
+  - { query: 'chêne', expected: [RG-47, RA-36], first: RG-47 }
+  - { query: 'ciment', expected: [RG-8, RA-14], first: RG-8 }
+  - { query: 'mercure', expected: [RG-2, RA-12], first: RG-2 }
+  - { query: 'peinture au plomb', expected: [RG-1, RA-18], first: RG-1 }
+  - { query: 'triéthanolamine', expected: [RG-49, RG-49bis] }
+  - { query: 'tétrachlorure de carbone', expected: [RG-11, RA-21], first: RG-11 }
+  - { query: 'amalgames dentaires', expected: [RG-2], first: RG-2 }
+  - { query: 'vernis semi-permanent', expected: [RG-65] }
+  - { query: 'trioxyde de chrome', expected: [RG-10, RG-10bis, RG-10ter, RA-34] }
+  - { query: 'talc', expected: [RG-25, RA-22], first: RG-25 }
+  - { query: 'colophane', expected: [RG-65, RG-66] }
+  - { query: 'chloroforme', expected: [RG-12, RA-21] }
+  - { query: 'éthers de glycol', expected: [RG-84, RA-48], first: RG-84 }
+  - { query: 'GPL', expected: [RG-99], first: RG-99 }
+  - { query: 'céruse', expected: [RG-1, RA-18], first: RG-1 }
+  - { query: 'uranium', expected: [RG-6], first: RG-6 }
+  - { query: 'arsenic', expected: [RG-20, RG-20bis, RA-10] }
+  - { query: 'alpha-amylase', expected: [RG-63], first: RG-63 }
+  - { query: 'isocyanates', expected: [RG-62, RA-43], first: RG-62 }
+  - { query: 'trichlo', expected: [RG-12, RG-101, RA-21] }
+  - { query: 'toluène', expected: [RG-4bis, RG-84, RA-19bis, RA-48] }
+  - { query: 'solvants chlorés', expected: [RG-12, RG-84, RA-21] }
+  - { query: 'goudron', expected: [RG-16, RG-16bis, RA-35, RA-35bis] }
+  - { query: "acétate d'éthyle", expected: [RG-84, RA-48], first: RG-84 }
+  - { query: 'cobalt', expected: [RG-65, RG-70, RG-70bis, RG-70ter] }
+  - { query: 'poussières de bois', expected: [RG-47, RA-36], first: RG-47 }
+  - { query: 'thiurames', expected: [RG-65] }
+  - { query: 'MEK', expected: [RG-84, RA-48], first: RG-84 }
+  - { query: 'crocidolite', expected: [RG-30, RG-30bis, RG-30ter, RA-47, RA-47bis] }
+  - { query: 'créosote', expected: [RG-16, RG-16bis] }
+  - { query: 'dégraissant', expected: [RG-84, RA-48] }
+  - { query: 'fibrociment', expected: [RG-30, RG-30bis, RA-47] }
+  - { query: 'MDI', expected: [RG-62, RA-43], first: RG-62 }
+  - { query: 'eau de javel', expected: [RG-65] }
+  - { query: 'perchloroéthylène', expected: [RG-12, RG-84, RA-21] }
+  - { query: "oxyde d'éthylène", expected: [RG-66] }
+  - { query: 'benzol', expected: [RG-4, RA-19], first: RG-4 }
+  - { query: 'minium', expected: [RG-1, RA-18], first: RG-1 }
+  - { query: 'Largactil', expected: [RG-38, RA-26], first: RG-38 }
+  - { query: 'chrysotile', expected: [RG-30, RG-30bis, RG-30ter, RA-47, RA-47bis] }
+  - { query: 'isopropanol', expected: [RG-84, RA-48], first: RG-84 }
+  - { query: 'amiante', expected: [RG-30, RG-30bis, RG-30ter, RA-47, RA-47bis] }
+  - { query: 'huile de vidange', expected: [RG-36, RG-36bis] }
+  - { query: 'MDF', expected: [RG-47] }
+  - { query: 'méthacrylate de méthyle', expected: [RG-82], first: RG-82 }
+  - { query: 'quartz', expected: [RG-25, RA-22], first: RG-25 }
+  - { query: 'décoloration cheveux', expected: [RG-65, RG-66] }
+  - { query: 'diluant peinture', expected: [RG-84, RA-48] }
+  - { query: 'cadmium', expected: [RG-61, RG-61bis, RA-42] }
+  - { query: 'méthyléthylcétone', expected: [RG-84, RA-48], first: RG-84 }
+  - { query: 'DGEBA', expected: [RG-51], first: RG-51 }
+  - { query: 'TDI', expected: [RG-62, RA-43], first: RG-62 }
+  - { query: 'paraquat', expected: [RA-58] }
+  - { query: 'rayons X', expected: [RG-6, RA-20], first: RG-6 }
+  - { query: 'bichromate de potassium', expected: [RG-10, RG-10bis, RG-10ter, RA-34] }
+  - { query: 'sélénium', expected: [RG-75], first: RG-75 }
+  - { query: 'plomb', expected: [RG-1, RA-18], first: RG-1 }
+  - { query: 'latex', expected: [RG-95], first: RG-95 }
+  - { query: 'arsénopyrite', expected: [RG-20ter] }
+  - { query: 'mousse expansive', expected: [RG-62] }
+  - { query: 'solvants', expected: [RG-84, RA-48], first: RG-84 }
+  - { query: 'dalles vinyle amiante', expected: [RG-30, RG-30bis] }
+  - { query: 'CVM', expected: [RG-52, RG-52bis] }
+  - { query: 'acrylates', expected: [RG-65] }
+  - { query: 'monoxyde de carbone', expected: [RG-64, RA-40], first: RG-64 }
+  - { query: 'métaux durs', expected: [RG-70bis, RG-70ter] }
+  - { query: 'nickel', expected: [RG-37, RG-37bis, RG-37ter] }
+  - { query: 'PPD', expected: [RG-15bis] }
+  - { query: 'naphta', expected: [RG-84, RA-48], first: RG-84 }
+  - { query: 'arsine', expected: [RG-21], first: RG-21 }
+  - { query: 'bois exotiques', expected: [RG-47, RA-36], first: RG-47 }
+  - { query: 'chlorure de méthylène', expected: [RG-12, RG-84, RA-21] }
+  - { query: 'styrène', expected: [RG-84, RG-66] }
+  - { query: 'poussière de charbon', expected: [RG-25, RG-91] }
+  - { query: 'fongicides', expected: [RG-102, RA-58, RA-59, RA-61] }
+  - { query: 'mortier', expected: [RG-8] }
+  - { query: 'phosphore blanc', expected: [RG-5], first: RG-5 }
+  - { query: 'paraphénylènediamine', expected: [RG-15bis] }
+  - { query: 'radon', expected: [RG-6], first: RG-6 }
+  - { query: 'chloramines', expected: [RG-66] }
+  - { query: "diisocyanate d'hexaméthylène", expected: [RG-62, RA-43], first: RG-62 }
+  - { query: 'mousse polyuréthane', expected: [RG-62, RA-43], first: RG-62 }
+  - { query: 'colle urée-formol', expected: [RG-43, RG-43bis] }
+  - { query: 'PCB', expected: [RG-9], first: RG-9 }
+  - { query: 'carbamates', expected: [RG-34, RA-11] }
+  - { query: 'Roundup', expected: [RG-102, RA-58, RA-59, RA-61] }
+  - { query: 'pentachlorophénol', expected: [RG-14, RA-13, RA-13bis] }
+  - { query: 'DMF', expected: [RG-84, RA-48], first: RG-84 }
+  - { query: "fluides d'usinage", expected: [RG-36, RG-36bis] }
+  - { query: 'furfural', expected: [RG-74], first: RG-74 }
+  - { query: 'glutaraldéhyde', expected: [RG-65, RG-66] }
+  - { query: 'poussière de béton', expected: [RG-25] }
+  - { query: 'chrome VI', expected: [RG-10, RG-10bis, RG-10ter, RA-34] }
+  - { query: 'produits phytosanitaires', expected: [RG-102, RA-58, RA-59, RA-61] }
+  - { query: 'rayonnements ionisants', expected: [RG-6, RA-20], first: RG-6 }
+  - { query: 'néomycine', expected: [RG-31], first: RG-31 }
+  - { query: 'résine époxy', expected: [RG-51], first: RG-51 }
+  - { query: 'désherbant', expected: [RG-102, RA-58, RA-59, RA-61] }
+  - { query: 'manganèse', expected: [RG-39], first: RG-39 }
+  - { query: 'térébenthine', expected: [RG-65] }
+  - { query: 'HAP', expected: [RG-16bis, RG-36bis, RA-35bis] }
+  - { query: "brouillard d'huile", expected: [RG-36, RA-25] }
+  - { query: 'chrome hexavalent', expected: [RG-10, RG-10bis, RG-10ter, RA-34] }
+  - { query: 'organophosphorés', expected: [RG-34, RA-11] }
+  - { query: 'brai de houille', expected: [RG-16, RG-16bis, RA-35, RA-35bis] }
+  - { query: 'lindane', expected: [RA-59, RA-13bis] }
+  - { query: 'huile de coupe', expected: [RG-36, RG-36bis] }
+  - { query: 'poussière de granit', expected: [RG-25] }
+  - { query: 'MOCA', expected: [RG-15ter], first: RG-15ter }
+  - { query: 'poussière de coton', expected: [RG-90, RA-54] }
+  - { query: 'chlorpyriphos', expected: [RG-34, RA-11, RA-59] }
+  - { query: 'méthanal', expected: [RG-43, RG-43bis, RA-28, RA-28bis] }
+  - { query: 'oxyde de fer', expected: [RG-44] }
+  - { query: 'DDT', expected: [RA-59] }
+  - { query: 'essence sans plomb', expected: [RG-4, RA-19] }
+  - { query: 'foin moisi', expected: [RA-45] }
+  - { query: 'chlordécone', expected: [RG-102, RA-61] }
+  - { query: 'NMP', expected: [RG-84, RA-48], first: RG-84 }
+  - { query: 'acide fluorhydrique', expected: [RG-32], first: RG-32 }
+  - { query: 'sciure', expected: [RG-47, RA-36], first: RG-47 }
+  - { query: 'suie', expected: [RG-16bis, RG-36bis, RA-25bis, RA-35bis] }
+  - { query: 'ammoniums quaternaires', expected: [RG-65, RG-66] }
+  - { query: 'bromure de méthyle', expected: [RG-26, RA-23], first: RG-26 }
+activity:
+  - { query: 'mécanicien auto', expected: [RG-36, RG-57] }
+  - { query: 'canalisateur', expected: [RG-19] }
+  - { query: 'pompiste', expected: [RG-4] }
+  - { query: 'tailleur de pierre', expected: [RG-25] }
+  - { query: 'mines de potasse', expected: [RG-58, RG-67] }
+  - { query: 'chariot élévateur', expected: [RG-97, RA-57], first: RG-97 }
+  - { query: 'taille de la vigne', expected: [RA-39] }
+  - { query: 'arboriculteur', expected: [RA-58, RA-59, RA-61] }
+  - { query: 'ambulancier', expected: [RG-45, RG-76, RG-98] }
+  - { query: 'tractoriste', expected: [RA-57] }
+  - { query: 'ostréiculteur', expected: [RA-57bis] }
+  - { query: 'fourreur', expected: [RG-66] }
+  - { query: 'esthéticienne', expected: [RG-57] }
+  - { query: 'gestes répétitifs', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'champignonniste', expected: [RG-66bis, RA-45] }
+  - { query: 'abattoir', expected: [RG-24, RG-57, RG-92, RG-98] }
+  - { query: 'aviculteur', expected: [RA-52] }
+  - { query: "travail bras en l'air", expected: [RG-57] }
+  - { query: 'meunier', expected: [RG-66] }
+  - { query: 'vendangeur', expected: [RA-39] }
+  - { query: 'élevage de canards', expected: [RA-52] }
+  - { query: 'égoutier', expected: [RG-7, RG-19, RG-45] }
+  - { query: 'maçon carreleur', expected: [RG-8, RG-57, RG-79] }
+  - { query: 'désosseur', expected: [RG-57] }
+  - { query: 'recyclage de batteries', expected: [RG-1] }
+  - { query: 'prothésiste dentaire', expected: [RG-25, RG-82] }
+  - { query: 'chauffeur poids lourd', expected: [RG-97] }
+  - { query: 'élagueur', expected: [RA-29, RA-5bis] }
+  - { query: 'mine de fer', expected: [RG-44, RG-44bis, RG-94] }
+  - { query: 'fleuriste', expected: [RG-65] }
+  - { query: 'agriculteur', expected: [RA-58, RA-59, RA-61] }
+  - { query: 'travail à la chaîne', expected: [RG-57] }
+  - { query: 'femme de ménage', expected: [RG-57] }
+  - { query: 'chevrier', expected: [RA-6, RA-49] }
+  - { query: 'bagagiste', expected: [RG-98] }
+  - { query: 'chauffagiste', expected: [RG-30, RG-30bis] }
+  - { query: 'viticulteur', expected: [RA-39, RA-58, RA-59, RA-61] }
+  - { query: 'tronçonneuse', expected: [RG-69, RA-29] }
+  - { query: 'garagiste', expected: [RG-36] }
+  - { query: 'usinage des métaux', expected: [RG-36, RG-36bis] }
+  - { query: 'plaquiste', expected: [RG-57] }
+  - { query: 'ouvrier de carrière', expected: [RG-25] }
+  - { query: 'vétérinaire', expected: [RG-19, RG-24, RG-53, RG-56] }
+  - { query: 'grutier', expected: [RG-97], first: RG-97 }
+  - { query: 'fromager', expected: [RG-66bis, RA-45] }
+  - { query: 'teillage du lin', expected: [RA-54] }
+  - { query: 'agent hospitalier', expected: [RG-76] }
+  - { query: 'ébéniste', expected: [RG-47] }
+  - { query: 'travail à genoux', expected: [RG-57, RG-79] }
+  - { query: 'inséminateur', expected: [RA-6, RA-49] }
+  - { query: 'auxiliaire de puériculture', expected: [RG-45] }
+  - { query: 'peintre en bâtiment', expected: [RG-57, RG-84] }
+  - { query: 'bulldozer', expected: [RG-97] }
+  - { query: "station d'épuration", expected: [RG-19, RG-45] }
+  - { query: 'aide à domicile', expected: [RG-98, RG-57] }
+  - { query: 'équarrisseur', expected: [RG-18, RG-24, RA-4, RA-6] }
+  - { query: 'marinier', expected: [RG-19] }
+  - { query: "soudure à l'arc", expected: [RG-44] }
+  - { query: 'peinture au pistolet', expected: [RG-62, RG-84] }
+  - { query: 'ASH', expected: [RG-76] }
+  - { query: 'soudeur', expected: [RG-44] }
+  - { query: 'infirmière', expected: [RG-45, RG-76, RG-98] }
+  - { query: 'houillères', expected: [RG-25, RG-91, RG-93] }
+  - { query: 'manutentionnaire', expected: [RG-98, RG-57] }
+  - { query: 'tourneur fraiseur', expected: [RG-36, RG-42] }
+  - { query: 'carrossier peintre', expected: [RG-62, RG-84] }
+  - { query: 'femme de chambre', expected: [RG-57] }
+  - { query: 'électricien', expected: [RG-30, RG-57] }
+  - { query: 'scaphandrier', expected: [RG-29], first: RG-29 }
+  - { query: 'conducteur de pelleteuse', expected: [RG-97], first: RG-97 }
+  - { query: 'tanneur', expected: [RG-10] }
+  - { query: 'boucher', expected: [RG-57, RG-88] }
+  - { query: 'éboueur', expected: [RG-98, RG-45] }
+  - { query: 'chauffeur-livreur', expected: [RG-98] }
+  - { query: 'filature', expected: [RG-90] }
+  - { query: 'travaux routiers enrobés', expected: [RG-16] }
+  - { query: 'agent de piste aéroport', expected: [RG-42] }
+  - { query: 'garde-chasse', expected: [RG-68, RA-7, RA-5] }
+  - { query: 'clé à chocs', expected: [RG-69] }
+  - { query: 'charpentier', expected: [RG-47] }
+  - { query: 'auxiliaire de vie', expected: [RG-98, RG-57] }
+  - { query: 'scierie', expected: [RG-47, RA-36] }
+  - { query: 'ponçage de parquet', expected: [RG-47] }
+  - { query: 'couvreur', expected: [RG-30, RG-57] }
+  - { query: 'docker', expected: [RG-30, RG-98] }
+  - { query: 'manipulateur radio', expected: [RG-6] }
+  - { query: 'crèche', expected: [RG-45] }
+  - { query: 'pressing', expected: [RG-12, RG-84] }
+  - { query: 'cariste', expected: [RG-97], first: RG-97 }
+  - { query: 'nettoyage à sec', expected: [RG-12, RG-84] }
+  - { query: "conducteur d'engins de chantier", expected: [RG-97] }
+  - { query: 'cokerie', expected: [RG-16, RG-16bis] }
+  - { query: 'poissonnier', expected: [RG-88, RG-19] }
+  - { query: 'sableur', expected: [RG-25] }
+  - { query: 'anatomopathologie', expected: [RG-43, RG-43bis] }
+  - { query: 'maître-nageur', expected: [RG-46, RG-66] }
+  - { query: 'port de charges lourdes', expected: [RG-98, RA-57bis], first: RG-98 }
+  - { query: 'ouvrier agricole', expected: [RA-39, RA-57bis] }
+  - { query: 'céramiste', expected: [RG-25] }
+  - { query: 'plonge restaurant', expected: [RG-77] }
+  - { query: 'charcutier', expected: [RG-57, RG-88] }
+  - { query: 'calorifugeur', expected: [RG-30, RG-30bis] }
+  - { query: 'décolletage', expected: [RG-36, RG-42] }
+  - { query: 'souffleur de verre', expected: [RG-71, RG-71bis] }
+  - { query: 'paysagiste', expected: [RA-39, RA-57bis] }
+  - { query: 'manutention de patients', expected: [RG-98] }
+  - { query: 'éleveur de porcs', expected: [RA-51, RA-55] }
+  - { query: 'sapeur-pompier', expected: [RG-16bis, RG-30, RG-43bis, RG-45] }
+  - { query: 'affûteur', expected: [RG-70bis] }
+  - { query: 'tuyauteur', expected: [RG-30, RG-30bis] }
+  - { query: 'chantier naval', expected: [RG-30, RG-30bis] }
+  - { query: 'maçon', expected: [RG-8, RG-57, RG-98] }
+  - { query: 'ripeur', expected: [RG-98, RG-45] }
+  - { query: 'dentiste', expected: [RG-45, RG-6] }
+  - { query: 'vissage', expected: [RG-57] }
+  - { query: 'brancardier', expected: [RG-98] }
+  - { query: 'coffreur bancheur', expected: [RG-8, RG-98] }
+  - { query: 'maraîcher', expected: [RA-39, RA-57bis] }
+  - { query: 'employée libre-service', expected: [RG-57] }
+  - { query: 'agent de propreté', expected: [RG-57] }
+  - { query: 'ouvrière agroalimentaire', expected: [RG-57] }
+  - { query: 'imprimeur', expected: [RG-84, RG-42] }
+  - { query: 'salon de coiffure', expected: [RG-65, RG-66] }
+  - { query: 'pâtissier', expected: [RG-66] }
+  - { query: 'préparateur de commandes', expected: [RG-98, RG-57] }
+  - { query: 'pisciculteur', expected: [RA-5] }
+  - { query: 'traitement de surface', expected: [RG-10, RG-37] }
+  - { query: 'plombier', expected: [RG-30, RG-57, RG-79] }
+  - { query: 'meuleuse', expected: [RG-69, RA-29] }
+  - { query: 'aide-soignante', expected: [RG-57, RG-76, RG-98] }
+  - { query: 'ouvrier du bâtiment', expected: [RG-8, RG-57, RG-98] }
+  - { query: 'mine de sel', expected: [RG-78] }
+  - { query: 'raffinerie', expected: [RG-4] }
+  - { query: 'chaudronnier', expected: [RG-30, RG-42, RG-69] }
+  - { query: 'marteau-piqueur', expected: [RG-69, RG-42, RA-29] }
+  - { query: 'magasinier', expected: [RG-98, RG-57] }
+  - { query: 'ramoneur', expected: [RG-16bis, RG-36bis] }
+  - { query: "technicien d'animalerie", expected: [RG-66] }
+  - { query: 'bananeraie', expected: [RA-61] }
+  - { query: 'hôtesse de caisse', expected: [RG-57] }
+  - { query: 'outils vibrants', expected: [RG-69, RA-29] }
+  - { query: 'vitrailliste', expected: [RG-1], first: RG-1 }
+  - { query: 'flocage', expected: [RG-30, RG-30bis] }
+  - { query: 'chromage', expected: [RG-10, RG-10bis, RG-10ter] }
+  - { query: 'cheminot', expected: [RG-30] }
+  - { query: 'désamianteur', expected: [RG-30, RG-30bis] }
+  - { query: 'thanatopracteur', expected: [RG-43bis, RG-45] }
+  - { query: 'mineur de fond', expected: [RG-25, RG-91] }
+  - { query: 'centrale nucléaire', expected: [RG-6] }
+  - { query: 'déménageur', expected: [RG-98, RG-57] }
+  - { query: 'producteur laitier', expected: [RA-45] }
+  - { query: 'pompes funèbres', expected: [RG-98] }
+  - { query: 'solier moquettiste', expected: [RG-57, RG-79] }
+  - { query: 'étancheur', expected: [RG-16] }
+  - { query: 'vibrations corps entier', expected: [RG-97, RA-57], first: RG-97 }
+  - { query: 'opératrice de saisie', expected: [RG-57] }
+  - { query: 'bûcheron', expected: [RA-29, RA-46, RA-5bis] }
+  - { query: 'marbrier', expected: [RG-25] }
+  - { query: 'ATSEM', expected: [RG-57] }
+  - { query: "hôtesse de l'air", expected: [RG-83] }
+  - { query: 'entretien espaces verts', expected: [RA-29, RA-46] }
+  - { query: 'surveillant pénitentiaire', expected: [RG-45] }
+  - { query: 'fonderie', expected: [RG-25, RG-42] }
+  - { query: 'technicien forestier', expected: [RA-5bis] }
+  - { query: 'prothésiste ongulaire', expected: [RG-65] }
+  - { query: 'mise en rayon', expected: [RG-57] }
+  - { query: 'couturière', expected: [RG-57] }
+  - { query: 'travail sur ordinateur', expected: [RG-57] }
+  - { query: 'technicien de laboratoire', expected: [RG-40, RG-45, RG-76] }
+  - { query: 'garnitures de freins', expected: [RG-30, RG-30bis] }
+disease:
+  - { query: 'cancer de la vessie', expected: [RG-15ter, RG-16bis, RA-35bis, RA-10] }
+  - { query: 'pasteurellose', expected: [RG-86, RA-50], first: RG-86 }
+  - { query: 'LLC', expected: [RA-59] }
+  - { query: 'kératoconjonctivite virale', expected: [RG-80], first: RG-80 }
+  - { query: 'tendinopathie de la coiffe des rotateurs', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'myélome multiple', expected: [RA-59] }
+  - { query: 'tendinopathie du supra-épineux', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'nerf sciatique poplité externe', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'épaule enraidie', expected: [RA-39] }
+  - { query: 'cancer du larynx', expected: [RG-30ter, RA-47ter], first: RG-30ter }
+  - { query: 'cruralgie', expected: [RG-97, RG-98, RA-57, RA-57bis] }
+  - { query: 'maladie de Bowen', expected: [RG-20, RA-10], first: RG-20 }
+  - { query: 'angiosarcome hépatique', expected: [RG-52, RG-20, RA-10] }
+  - { query: 'amibiase', expected: [RG-55], first: RG-55 }
+  - { query: 'emphysème', expected: [RG-44, RG-44bis] }
+  - { query: 'cancer du cavum', expected: [RG-43bis, RA-28bis], first: RG-43bis }
+  - { query: 'lésion méniscale', expected: [RG-79, RA-53], first: RG-79 }
+  - { query: 'rouget du porc', expected: [RG-88, RA-51], first: RG-88 }
+  - { query: 'otite barotraumatique', expected: [RG-29, RG-83] }
+  - { query: 'compression du nerf ulnaire au coude', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'streptococcus suis', expected: [RG-92, RA-55], first: RG-92 }
+  - { query: 'dermatite de contact allergique', expected: [RG-65, RA-44], first: RG-65 }
+  - { query: 'sclérodermie', expected: [RG-25, RA-22], first: RG-25 }
+  - { query: 'épicondylalgie latérale', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: "tendinite de la patte d'oie", expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'fièvre charbonneuse', expected: [RG-18, RA-4], first: RG-18 }
+  - { query: 'leucémie myéloïde chronique', expected: [RG-4, RG-99, RA-19] }
+  - { query: 'méniscopathie', expected: [RG-79, RA-53], first: RG-79 }
+  - { query: 'ankylostomiase', expected: [RG-28, RA-2], first: RG-28 }
+  - { query: 'maladie de Vaquez', expected: [RG-4, RA-19], first: RG-4 }
+  - { query: 'lymphome folliculaire', expected: [RA-59] }
+  - { query: 'tétanos', expected: [RG-7, RA-1], first: RG-7 }
+  - { query: 'perforation de la cloison nasale', expected: [RG-20, RG-67, RG-78, RG-10] }
+  - { query: 'arthrose du coude', expected: [RG-69, RA-29], first: RG-69 }
+  - { query: 'épicondylite', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'pneumoconiose', expected: [RG-25, RA-22], first: RG-25 }
+  - { query: 'brucellose', expected: [RG-24, RA-6], first: RG-24 }
+  - { query: 'syndrome de Raynaud', expected: [RG-69, RA-29], first: RG-69 }
+  - { query: 'carcinome épidermoïde cutané', expected: [RG-16bis, RG-36bis, RG-20, RA-10] }
+  - { query: 'rupture de la coiffe des rotateurs', expected: [RG-57], first: RG-57 }
+  - { query: 'silicose', expected: [RG-25, RA-22], first: RG-25 }
+  - { query: 'infection tuberculeuse latente', expected: [RG-40], first: RG-40 }
+  - { query: 'byssinose', expected: [RG-90, RA-54], first: RG-90 }
+  - { query: 'maladie de Lyme', expected: [RG-19, RA-5bis], first: RG-19 }
+  - { query: 'bandelette ilio-tibiale', expected: [RG-57], first: RG-57 }
+  - {
+      query: 'cancer broncho-pulmonaire primitif',
+      expected: [RG-30bis, RG-16bis, RG-10ter, RA-47bis],
+    }
+  - { query: 'dermatophytose', expected: [RG-46, RA-15], first: RG-46 }
+  - { query: 'leucémie aiguë myéloïde', expected: [RG-4, RA-19] }
+  - { query: 'tendinite rotulienne', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'polynévrite', expected: [RG-59, RA-41] }
+  - { query: 'méthémoglobinémie', expected: [RG-15] }
+  - { query: 'ténosynovite de De Quervain', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'radiodermite', expected: [RG-6, RA-20], first: RG-6 }
+  - { query: 'tularémie', expected: [RG-68, RA-7], first: RG-68 }
+  - { query: 'hydrargyrisme', expected: [RG-2, RA-12], first: RG-2 }
+  - { query: 'sciatique', expected: [RG-97, RG-98, RA-57, RA-57bis] }
+  - { query: 'maladie de Parkinson', expected: [RA-58] }
+  - { query: 'bursite du coude', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'surdité', expected: [RG-42, RA-46], first: RG-42 }
+  - { query: 'hypoacousie de perception', expected: [RG-42, RA-46], first: RG-42 }
+  - { query: 'leucémie', expected: [RG-4, RG-6, RA-19, RA-20] }
+  - { query: 'glioblastome', expected: [RG-85], first: RG-85 }
+  - { query: 'adénocarcinome naso-sinusien', expected: [RG-47, RA-36] }
+  - { query: 'hernie discale L5-S1', expected: [RG-97, RG-98, RA-57, RA-57bis] }
+  - { query: 'syndrome du marteau hypothénar', expected: [RG-69, RA-29], first: RG-69 }
+  - { query: 'mésothéliome péritonéal', expected: [RG-30, RA-47], first: RG-30 }
+  - { query: 'épaississements pleuraux', expected: [RG-30, RA-47], first: RG-30 }
+  - { query: 'carcinome hépatocellulaire', expected: [RG-45, RG-52bis, RA-33] }
+  - { query: 'tuberculose', expected: [RG-40, RA-16], first: RG-40 }
+  - { query: 'cataracte', expected: [RG-6, RG-71, RA-20] }
+  - { query: 'syndrome de la loge de Guyon', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'asthme allergique', expected: [RG-66, RA-45], first: RG-66 }
+  - { query: 'zona', expected: [RG-76], first: RG-76 }
+  - { query: 'bérylliose', expected: [RG-33], first: RG-33 }
+  - { query: 'mésothéliome', expected: [RG-30, RA-47], first: RG-30 }
+  - { query: 'syndrome du tunnel radial', expected: [RG-57], first: RG-57 }
+  - { query: 'lombosciatique', expected: [RG-97, RG-98, RA-57, RA-57bis] }
+  - { query: 'adénocarcinome bronchique', expected: [RG-30bis, RA-47bis] }
+  - { query: 'radiculalgie crurale', expected: [RG-97, RG-98, RA-57, RA-57bis] }
+  - { query: 'hantavirus', expected: [RG-96, RA-56], first: RG-96 }
+  - { query: 'ornithose', expected: [RG-87, RA-52], first: RG-87 }
+  - { query: 'ostéosarcome', expected: [RG-6, RA-20], first: RG-6 }
+  - { query: 'hygroma du genou', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'encéphalopathie toxique', expected: [RG-84, RA-48] }
+  - { query: 'rhinite allergique', expected: [RG-66, RA-45], first: RG-66 }
+  - { query: 'bronchopneumopathie chronique obstructive', expected: [RG-90, RG-91, RG-94, RA-54] }
+  - { query: 'méningite à méningocoque', expected: [RG-76], first: RG-76 }
+  - { query: 'fibrose pulmonaire', expected: [RG-30, RA-47] }
+  - { query: "cancer de l'ovaire", expected: [RG-30ter, RA-47ter], first: RG-30ter }
+  - { query: 'alvéolite allergique extrinsèque', expected: [RG-66bis, RA-45], first: RG-66bis }
+  - { query: 'SARS-CoV-2', expected: [RG-100, RA-60], first: RG-100 }
+  - { query: 'myélodysplasie', expected: [RG-4, RA-19], first: RG-4 }
+  - { query: 'leptospirose', expected: [RG-19, RA-5], first: RG-19 }
+  - { query: 'périonyxis', expected: [RG-77, RA-15], first: RG-77 }
+  - { query: 'ptérygion', expected: [RG-71bis], first: RG-71bis }
+  - { query: 'rupture transfixiante du sus-épineux', expected: [RG-57], first: RG-57 }
+  - { query: 'chloracné', expected: [RG-9], first: RG-9 }
+  - { query: 'urticaire de contact', expected: [RG-95, RA-44] }
+  - { query: 'ostéonécrose du semi-lunaire', expected: [RG-69, RA-29], first: RG-69 }
+  - { query: 'fièvre Q', expected: [RG-53, RA-49], first: RG-53 }
+  - { query: 'carcinome urothélial', expected: [RG-15ter, RG-16bis, RA-35bis] }
+  - { query: 'polyarthrite rhumatoïde', expected: [RA-22] }
+  - { query: 'asbestose', expected: [RG-30, RA-47], first: RG-30 }
+  - { query: 'nystagmus', expected: [RG-23], first: RG-23 }
+  - { query: 'hépatite B', expected: [RG-45, RA-33], first: RG-45 }
+  - { query: 'lymphome non hodgkinien', expected: [RA-59] }
+  - { query: 'aplasie médullaire', expected: [RG-4, RA-19] }
+  - { query: 'anthraco-silicose', expected: [RG-25] }
+  - { query: 'hépatite C', expected: [RG-45, RA-33], first: RG-45 }
+  - { query: 'carcinome rénal', expected: [RG-101], first: RG-101 }
+  - { query: 'érythème migrant', expected: [RG-19, RA-5bis], first: RG-19 }
+  - { query: "pneumopathie d'hypersensibilité", expected: [RG-66bis, RA-45], first: RG-66bis }
+  - { query: 'scabiose', expected: [RG-76], first: RG-76 }
+  - { query: 'épitrochléite', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: "tendinite d'Achille", expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'périarthrite scapulo-humérale', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'polio', expected: [RG-54, RA-38], first: RG-54 }
+  - { query: 'cancer de la prostate', expected: [RG-102, RA-61], first: RG-102 }
+  - { query: 'affections périarticulaires', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'sidérose', expected: [RG-44], first: RG-44 }
+lay_term:
+  - { query: 'tuberculose soignant', expected: [RG-40], first: RG-40 }
+  - { query: 'hernie discale tracteur', expected: [RA-57] }
+  - { query: 'cancer vessie goudron', expected: [RG-16bis], first: RG-16bis }
+  - { query: "boutons d'huile", expected: [RG-36, RA-25], first: RG-36 }
+  - { query: 'mal de dos', expected: [RG-97, RG-98, RA-57, RA-57bis] }
+  - { query: 'cancer de la peau', expected: [RG-16bis, RG-36bis, RG-20] }
+  - { query: 'canal carpien caissière', expected: [RG-57], first: RG-57 }
+  - { query: 'hernie discale aide-soignante', expected: [RG-98], first: RG-98 }
+  - { query: 'épaule aide-soignante', expected: [RG-57], first: RG-57 }
+  - { query: 'parkinson agriculteur', expected: [RA-58] }
+  - { query: 'mycose des pieds', expected: [RG-46, RA-15], first: RG-46 }
+  - { query: 'eczéma des mains', expected: [RG-65, RA-44] }
+  - { query: 'canal carpien viticulture', expected: [RA-39] }
+  - { query: 'plaques amiante poumons', expected: [RG-30, RA-47], first: RG-30 }
+  - { query: 'leucémie pompiste', expected: [RG-4], first: RG-4 }
+  - { query: "douleur à l'épaule", expected: [RG-57, RA-39] }
+  - { query: 'asthme menuisier', expected: [RG-47] }
+  - { query: 'genou du carreleur', expected: [RG-57, RG-79] }
+  - { query: 'parkinson pesticides', expected: [RA-58] }
+  - { query: 'vaccin contre la rage', expected: [RG-56, RA-30], first: RG-56 }
+  - { query: 'poumon de fermier', expected: [RA-45] }
+  - { query: 'cancer du poumon chrome', expected: [RG-10ter], first: RG-10ter }
+  - { query: 'nerf cubital coincé', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'asthme agriculteur', expected: [RA-45] }
+  - { query: 'cancer poumon silice', expected: [RG-25, RA-22], first: RG-25 }
+  - { query: 'poumon du soudeur', expected: [RG-44], first: RG-44 }
+  - { query: 'déchirure de la coiffe', expected: [RG-57], first: RG-57 }
+  - { query: 'troubles de la mémoire solvants', expected: [RG-84, RA-48], first: RG-84 }
+  - { query: 'cancer pesticides', expected: [RG-102, RA-59, RA-61] }
+  - { query: 'fourmillements dans les mains', expected: [RG-57, RA-39] }
+  - { query: 'intoxication au CO', expected: [RG-64, RA-40], first: RG-64 }
+  - { query: 'baisse auditive', expected: [RG-42, RA-46], first: RG-42 }
+  - { query: 'tendinite du pouce', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'sciatique cariste', expected: [RG-97], first: RG-97 }
+  - { query: 'gale du ciment', expected: [RG-8, RA-14], first: RG-8 }
+  - { query: 'morsure de chat', expected: [RG-86, RA-50] }
+  - { query: 'cancer vessie pompier', expected: [RG-16bis], first: RG-16bis }
+  - { query: 'sourd à cause du bruit', expected: [RG-42, RA-46], first: RG-42 }
+  - { query: 'eczéma époxy', expected: [RG-51], first: RG-51 }
+  - { query: 'épicondylite coude droit', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'doigt à ressaut', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'prostate chlordécone', expected: [RG-102, RA-61], first: RG-102 }
+  - { query: 'cancer rein trichlo', expected: [RG-101], first: RG-101 }
+  - { query: 'myélome viticulteur', expected: [RA-59] }
+  - { query: 'covid soignant', expected: [RG-100], first: RG-100 }
+  - { query: 'maladie des mineurs', expected: [RG-25, RG-91] }
+  - { query: 'tendinite coiffeur', expected: [RG-57], first: RG-57 }
+  - { query: 'tumeur au cerveau', expected: [RG-85], first: RG-85 }
+  - { query: 'maladie du rat', expected: [RG-19, RA-5], first: RG-19 }
+  - { query: 'anthrax', expected: [RG-18, RA-4], first: RG-18 }
+  - { query: 'dos chauffeur camion', expected: [RG-97], first: RG-97 }
+  - { query: 'maladie des caissons', expected: [RG-29], first: RG-29 }
+  - { query: 'coiffe des rotateurs peintre', expected: [RG-57], first: RG-57 }
+  - { query: 'coude du golfeur', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'piqûre de tique', expected: [RG-19, RA-5bis], first: RG-19 }
+  - { query: 'staphylocoque doré', expected: [RG-76], first: RG-76 }
+  - { query: 'Raynaud tronçonneuse', expected: [RG-69, RA-29], first: RG-69 }
+  - { query: 'lymphome pesticides', expected: [RA-59] }
+  - { query: 'fissure tendon épaule', expected: [RG-57], first: RG-57 }
+  - { query: 'fièvre de Malte', expected: [RG-24, RA-6], first: RG-24 }
+  - { query: 'cancer des sinus', expected: [RG-47, RA-36, RG-37ter] }
+  - { query: 'rhinite du boulanger', expected: [RG-66] }
+  - { query: 'gale ehpad', expected: [RG-76], first: RG-76 }
+  - { query: 'doigts blancs', expected: [RG-69, RA-29], first: RG-69 }
+  - { query: 'tendinite du coude', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'vibrations main bras', expected: [RG-69, RA-29], first: RG-69 }
+  - { query: 'mal de dos déménageur', expected: [RG-98], first: RG-98 }
+  - { query: 'bruit', expected: [RG-42, RA-46], first: RG-42 }
+  - { query: 'cancer des cordes vocales', expected: [RG-30ter, RA-47ter], first: RG-30ter }
+  - { query: 'eczéma maçon', expected: [RG-8], first: RG-8 }
+  - { query: 'cancer du menuisier', expected: [RG-47], first: RG-47 }
+  - { query: "accident d'exposition au sang", expected: [RG-45], first: RG-45 }
+  - { query: 'cancer de la gorge amiante', expected: [RG-30ter, RA-47ter], first: RG-30ter }
+  - { query: 'lymphome roundup', expected: [RA-59] }
+  - { query: 'allergie de la peau', expected: [RG-65, RA-44] }
+  - { query: 'eczéma mécanicien', expected: [RG-36] }
+  - { query: 'mal aux genoux', expected: [RG-57, RG-79] }
+  - { query: 'tendinite femme de ménage', expected: [RG-57], first: RG-57 }
+  - { query: 'leucémie radiations', expected: [RG-6, RA-20], first: RG-6 }
+  - { query: 'lyme forestier', expected: [RA-5bis] }
+  - { query: 'cataracte du verrier', expected: [RG-71] }
+  - { query: 'asthme farine', expected: [RG-66] }
+  - { query: 'tennis elbow', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'asthme coiffeuse', expected: [RG-66] }
+  - { query: 'canal carpien des deux mains', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'bronchite chronique mineur', expected: [RG-91, RG-94] }
+  - { query: 'surdité métallurgie', expected: [RG-42], first: RG-42 }
+  - { query: 'mal au coude', expected: [RG-57, RA-39] }
+  - { query: 'sifflements dans les oreilles', expected: [RG-42, RA-46], first: RG-42 }
+  - { query: 'épicondylite plombier', expected: [RG-57], first: RG-57 }
+  - { query: 'tendinite poignet', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'cancer de la plèvre', expected: [RG-30, RA-47], first: RG-30 }
+  - { query: 'allergie gants latex', expected: [RG-95], first: RG-95 }
+  - { query: 'asthme peintre isocyanates', expected: [RG-62], first: RG-62 }
+  - { query: 'cancer du nez bois', expected: [RG-47, RA-36], first: RG-47 }
+  - { query: 'cancer du foie', expected: [RG-45, RG-52bis] }
+  - { query: 'opération canal carpien', expected: [RG-57, RA-39], first: RG-57 }
+  - { query: 'allergie nickel', expected: [RG-37] }
+  - { query: 'surdité chaudronnier', expected: [RG-42], first: RG-42 }
+  - { query: 'asthme produits de nettoyage', expected: [RG-66] }
+  - { query: 'plomb dans le sang', expected: [RG-1, RA-18], first: RG-1 }
+  - { query: 'maladie des fromagers', expected: [RA-45, RG-66bis] }
+  - { query: "maladie des éleveurs d'oiseaux", expected: [RA-45, RG-66bis] }
+  - { query: 'hernie L4 L5', expected: [RG-97, RG-98, RA-57, RA-57bis] }
+  - { query: 'hernie lombaire', expected: [RG-97, RG-98, RA-57, RA-57bis] }
+  - { query: 'sciatique maçon', expected: [RG-98], first: RG-98 }
+  - { query: 'allergie coloration cheveux', expected: [RG-15bis] }
+  - { query: 'cancer des ovaires amiante', expected: [RG-30ter, RA-47ter], first: RG-30ter }
+  - { query: "perte d'audition", expected: [RG-42, RA-46], first: RG-42 }
+  - { query: 'mal au bas du dos', expected: [RG-97, RG-98, RA-57, RA-57bis] }
+  - { query: 'allergie au ciment', expected: [RG-8, RA-14], first: RG-8 }
+  - { query: 'amiantose', expected: [RG-30, RA-47], first: RG-30 }
+  - { query: 'cancer vessie arsenic', expected: [RA-10] }
+  - { query: 'hépatite infirmière', expected: [RG-45], first: RG-45 }
+  - { query: 'teigne', expected: [RG-46, RA-15], first: RG-46 }
+  - { query: 'poumon noir', expected: [RG-25], first: RG-25 }
+  - { query: 'douleurs lombaires', expected: [RG-97, RG-98, RA-57, RA-57bis] }
+  - { query: 'ménisque plombier', expected: [RG-79], first: RG-79 }
+  - { query: "syndrome de l'essuie-glace", expected: [RG-57], first: RG-57 }
+  - { query: 'silicose prothésiste dentaire', expected: [RG-25], first: RG-25 }
+  - { query: 'eczéma coiffeuse', expected: [RG-65] }
+  - { query: 'mésothéliome plombier', expected: [RG-30], first: RG-30 }
+  - { query: 'hernie discale port de charges', expected: [RG-98, RA-57bis], first: RG-98 }
+  - { query: 'cancer du sang', expected: [RG-4, RA-19, RA-59] }
+  - { query: 'ménisque fissuré', expected: [RG-79, RA-53], first: RG-79 }
+  - { query: 'coronavirus', expected: [RG-100, RA-60], first: RG-100 }
+  - { query: 'cancer vessie colorants', expected: [RG-15ter], first: RG-15ter }
+  - { query: 'leptospirose égoutier', expected: [RG-19], first: RG-19 }
+  - { query: 'asthme piscine', expected: [RG-66] }
+  - { query: 'usure du ménisque', expected: [RG-79, RA-53], first: RG-79 }
+misspelling:
+  - { query: 'limphome', expected: [RA-59] }
+  - { query: 'asbestoze', expected: [RG-30, RA-47] }
+  - { query: 'astme', expected: [RG-66, RA-45] }
+  - { query: 'eczema de contacte', expected: [RG-65, RA-44] }
+  - { query: 'hypoaccousie', expected: [RG-42, RA-46] }
+  - { query: 'cancer de la prostatte', expected: [RG-102, RA-61] }
+  - { query: 'coife des rotateurs', expected: [RG-57, RA-39] }
+  - { query: 'chlordecon', expected: [RG-102, RA-61] }
+  - { query: 'sillicose', expected: [RG-25, RA-22] }
+  - { query: 'ténosinovite', expected: [RG-57, RA-39] }
+  - { query: 'saturnime', expected: [RG-1, RA-18] }
+  - { query: 'isocianate', expected: [RG-62, RA-43] }
+  - { query: 'canal carpin', expected: [RG-57, RA-39] }
+  - { query: 'épicondylitte', expected: [RG-57, RA-39] }
+  - { query: 'amiente', expected: [RG-30, RG-30bis, RA-47] }
+  - { query: 'mésotéliome', expected: [RG-30, RA-47] }
+  - { query: 'surditée', expected: [RG-42, RA-46] }
+  - { query: 'pestisides', expected: [RG-102, RA-58, RA-59, RA-61] }
+  - { query: 'higroma', expected: [RG-57, RA-39] }
+  - { query: 'canal carpiene', expected: [RG-57, RA-39] }
+  - { query: 'careleur', expected: [RG-57, RG-79] }
+  - { query: 'leucémmie', expected: [RG-4, RA-19] }
+  - { query: 'sciatic', expected: [RG-97, RG-98, RA-57, RA-57bis] }
+  - { query: 'épitrocléite', expected: [RG-57, RA-39] }
+  - { query: 'leptospirhose', expected: [RG-19, RA-5] }
+  - { query: 'ernie discale', expected: [RG-97, RG-98, RA-57, RA-57bis] }
+  - { query: 'tandinite', expected: [RG-57, RA-39] }
+  - { query: 'maladie de lime', expected: [RG-19, RA-5bis] }
+  - { query: 'ménisce', expected: [RG-79, RA-53] }
+  - { query: 'acoufènes', expected: [RG-42, RA-46] }
+  - { query: 'gliphosate', expected: [RG-102, RA-58, RA-59, RA-61] }
+  - { query: 'plaques pleurals', expected: [RG-30, RA-47] }
+  - { query: 'exéma', expected: [RG-65, RA-44] }
+  - { query: 'ammiante', expected: [RG-30, RG-30bis, RA-47] }
+  - { query: 'tendinopatie', expected: [RG-57, RA-39] }
+  - { query: 'hernie disquale', expected: [RG-97, RG-98, RA-57, RA-57bis] }
+  - { query: 'cruralgi', expected: [RG-97, RG-98, RA-57, RA-57bis] }
+  - { query: 'triclorétylène', expected: [RG-12, RG-101] }
+  - { query: 'formaldéide', expected: [RG-43, RG-43bis] }
+  - { query: 'parkinsson', expected: [RA-58] }
+table_number:
+  - { query: 'tableau 58 MSA', expected: [RA-58] }
+  - { query: 'tableau 100', expected: [RG-100], first: RG-100 }
+  - { query: 'tableau 98', expected: [RG-98], first: RG-98 }
+  - { query: 'tableau 39 régime agricole', expected: [RA-39] }
+  - { query: 'MP98', expected: [RG-98], first: RG-98 }
+  - { query: 'tableau n°57 du régime général', expected: [RG-57], first: RG-57 }
+  - { query: 'maladie professionnelle 65', expected: [RG-65], first: RG-65 }
+  - { query: 'RG 57', expected: [RG-57], first: RG-57 }
+  - { query: 'RA 39', expected: [RA-39] }
+  - { query: 'TRG 79', expected: [RG-79], first: RG-79 }
+  - { query: 'tableau 1', expected: [RG-1, RA-1] }
+  - { query: 'tableau n° 97', expected: [RG-97], first: RG-97 }
+  - { query: 'RG30ter', expected: [RG-30ter], first: RG-30ter }
+  - { query: 'tableau 30bis', expected: [RG-30bis], first: RG-30bis }
+  - { query: '5 bis', expected: [RA-5bis] }
+  - { query: 'T69', expected: [RG-69], first: RG-69 }
+  - { query: 'Tableau N° 42 RG', expected: [RG-42], first: RG-42 }
+  - { query: '102', expected: [RG-102], first: RG-102 }
+  - { query: 'n°66 bis', expected: [RG-66bis], first: RG-66bis }
+  - { query: '16 BIS', expected: [RG-16bis], first: RG-16bis }
+  - { query: '47 ter', expected: [RA-47ter] }
+  - { query: '15ter', expected: [RG-15ter], first: RG-15ter }
+  - { query: 'tableau 57 coude', expected: [RG-57], first: RG-57 }
+  - { query: '42', expected: [RG-42, RA-42] }
+  - { query: 'MP 57 B', expected: [RG-57], first: RG-57 }
+  - { query: 'RA 57 bis', expected: [RA-57bis] }
+  - { query: '30 D', expected: [RG-30], first: RG-30 }
+  - { query: '57 C', expected: [RG-57], first: RG-57 }
+  - { query: 'ra59', expected: [RA-59] }
+  - { query: 'rg-25', expected: [RG-25], first: RG-25 }
+no_table:
+  - { query: 'hallux valgus', expected: [] }
+  - { query: 'travail de nuit', expected: [] }
+  - { query: 'épuisement professionnel', expected: [] }
+  - { query: 'syndrome du défilé thoraco-brachial', expected: [] }
+  - { query: 'harcèlement moral', expected: [] }
+  - { query: 'électrosensibilité', expected: [] }
+  - { query: 'nodules des cordes vocales', expected: [] }
+  - { query: 'arthrose cervicale', expected: [] }
+  - { query: 'cancer du pancréas', expected: [] }
+  - { query: 'épine calcanéenne', expected: [] }
+  - { query: 'souffrance au travail', expected: [] }
+  - { query: 'cancer du côlon', expected: [] }
+  - { query: 'sclérose en plaques', expected: [] }
+  - { query: 'risques psychosociaux', expected: [] }
+  - { query: 'cervicalgie', expected: [] }
+  - { query: 'aponévrosite plantaire', expected: [] }
+  - { query: 'rhizarthrose', expected: [] }
+  - { query: 'cancer de la thyroïde', expected: [] }
+  - { query: 'cancer du sein', expected: [] }
+  - { query: 'stress post-traumatique', expected: [] }
+  - { query: 'hernie inguinale', expected: [] }
+  - { query: 'endométriose', expected: [] }
+  - { query: 'névralgie cervico-brachiale', expected: [] }
+  - { query: 'apnée du sommeil', expected: [] }
+  - { query: "maladie d'Alzheimer", expected: [] }
+  - { query: 'coxarthrose', expected: [] }
+  - { query: 'fibromyalgie', expected: [] }
+  - { query: 'bore-out', expected: [] }
+  - { query: 'anxiété généralisée', expected: [] }
+  - { query: 'maladie de Dupuytren', expected: [] }
