@@ -6,7 +6,7 @@ import { AppText } from './AppText.js';
 export function BulletItem(props) {
   return (
     <View style={styles.item}>
-      <AppText aria-hidden color="muted">
+      <AppText aria-hidden color="muted" style={styles.marker}>
         –
       </AppText>
       <AppText {...props} />
@@ -14,4 +14,7 @@ export function BulletItem(props) {
   );
 }
 
-const styles = StyleSheet.create({ item: { flexDirection: 'row', gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  item: { flexDirection: 'row', gap: SPACING.sm },
+  marker: { flexShrink: 0 },
+});

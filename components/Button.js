@@ -7,7 +7,7 @@ import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 
-/** `mode` is 'contained', 'outlined' or 'text'. Paper's Button would cut `label` to one line. */
+/** `mode` is 'contained', 'tonal', 'outlined' or 'text'. Paper's Button would cut `label` to one line. */
 export function Button({
   label,
   icon,
@@ -21,6 +21,10 @@ export function Button({
   const contentColor = mode === 'contained' ? 'onPrimary' : color;
   const modeStyles = {
     contained: [styles.boxed, { backgroundColor: colors.primary, borderColor: colors.primary }],
+    tonal: [
+      styles.boxed,
+      { backgroundColor: colors.primaryContainer, borderColor: colors.primary, borderWidth: 2 },
+    ],
     outlined: [styles.boxed, { backgroundColor: colors.background, borderColor: colors.border }],
     text: styles.text,
   };

@@ -13,8 +13,8 @@ export function ChoiceChips({ label, options, value, onChange }) {
           key={option.value}
           role="radio"
           aria-checked={option.value === value}
-          mode={option.value === value ? 'contained' : 'outlined'}
-          color="text"
+          mode={option.value === value ? 'tonal' : 'outlined'}
+          color={option.value === value ? 'primary' : 'text'}
           label={option.label}
           style={styles.chip}
           onPress={() => onChange(option.value)}

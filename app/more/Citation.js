@@ -6,13 +6,14 @@ import { Touchable } from '../../components/Touchable.js';
 import { layout } from '../../constants/styles.js';
 import { useOpenOfficialText } from '../hooks/useOpenOfficialText.js';
 
-/** Credits the `source` of an editorial record, with its date, as a link if it has an address. */
-export function Citation({ source }) {
+/** Credits `source`, as a link if it has an address. `scope` names the values that it backs. */
+export function Citation({ source, scope }) {
   const { label, date, url } = source;
   const { t } = useTranslation();
   const openOfficialText = useOpenOfficialText();
   const text = (
     <AppText variant="caption" color="muted" style={url && styles.link}>
+      {scope && `${scope} – `}
       {t(date ? 'common.datedSource' : 'common.source', { label, date })}
     </AppText>
   );

@@ -41,8 +41,12 @@ function SeriesCard({ figures }) {
       ))}
       {note && <AppText variant="small">{note}</AppText>}
       <View>
-        {[...figuresBySource].map(([key, [{ source }]]) => (
-          <Citation key={key} source={source} />
+        {[...figuresBySource].map(([key, sourceFigures]) => (
+          <Citation
+            key={key}
+            source={sourceFigures[0].source}
+            scope={sourceFigures.map((figure) => figure.year).join(', ')}
+          />
         ))}
       </View>
     </Card>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
+import { useAnnouncement } from '../../components/useAnnouncement.js';
 import { layout } from '../../constants/styles.js';
 
 const STATUS_ICONS = {
@@ -13,8 +14,9 @@ const STATUS_ICONS = {
 };
 
 /** The status of each CAS number of a pasted text. */
-export function CasNumberList({ casNumbers }) {
+export function CasNumberList({ casNumbers, messageCodes }) {
   const { t } = useTranslation();
+  useAnnouncement(messageCodes.map((code) => t(`notice.${code}.title`)).join('. '));
   return (
     <Card>
       <AppText variant="label">{t('cas.count', { count: casNumbers.length })}</AppText>
@@ -23,6 +25,11 @@ export function CasNumberList({ casNumbers }) {
           <Icon {...STATUS_ICONS[entry.status]} size={18} />
           <AppText variant="small">{t(`cas.${entry.status}`, entry)}</AppText>
         </View>
+      ))}
+      {messageCodes.map((code) => (
+        <AppText key={code} role="alert" variant="caption" color="warning">
+          {t(`notice.${code}.message`)}
+        </AppText>
       ))}
     </Card>
   );

@@ -52,24 +52,25 @@ export function SearchNotices({ response }) {
     navigation.navigate('guide', { screen: 'Guide', params: { stepId: 'committee' }, pop: true });
   return (
     <View style={[layout.wideStack, layout.listItem]}>
-      {hasCasList && <CasNumberList casNumbers={casNumbers} />}
-      {messageCodes.map((code) => (
-        <Notice
-          key={code}
-          isAlert
-          title={t(`notice.${code}.title`)}
-          message={t(`notice.${code}.message`, { limit: MAX_QUERY_LENGTH })}
-        >
-          {code === 'no_table' && (
-            <Button
-              mode="text"
-              icon="compass-outline"
-              label={t('notice.no_table.action')}
-              onPress={openCommitteeStep}
-            />
-          )}
-        </Notice>
-      ))}
+      {hasCasList && <CasNumberList casNumbers={casNumbers} messageCodes={messageCodes} />}
+      {!hasCasList &&
+        messageCodes.map((code) => (
+          <Notice
+            key={code}
+            isAlert
+            title={t(`notice.${code}.title`)}
+            message={t(`notice.${code}.message`, { limit: MAX_QUERY_LENGTH })}
+          >
+            {code === 'no_table' && (
+              <Button
+                mode="text"
+                icon="compass-outline"
+                label={t('notice.no_table.action')}
+                onPress={openCommitteeStep}
+              />
+            )}
+          </Notice>
+        ))}
       {amendedTableIds.length > 0 && (
         <PendingAmendments tableIds={amendedTableIds} isCompact={response.results.length > 0} />
       )}

@@ -8,6 +8,7 @@ import { Card } from '../../components/Card.js';
 import { SPACING } from '../../constants/spacing.js';
 import { layout } from '../../constants/styles.js';
 import { Footnotes } from './Footnotes.js';
+import { LegalText } from './LegalText.js';
 import { CrossReferenceLinks } from './TableLink.js';
 
 function Criterion({ label, value }) {
@@ -38,9 +39,7 @@ export function DiseaseRowCard({ item, isMatched, onShowWorks }) {
           {t('table.matchedRow')}
         </AppText>
       )}
-      <AppText isFrench selectable>
-        {row.designation}
-      </AppText>
+      <LegalText paragraphs={row.designation.split('\n')} />
       <Footnotes notes={footnotes} tableId={row.tableId} />
       <View style={[layout.wrapRow, styles.criteria, { borderColor: colors.border }]}>
         <Criterion label={t('table.coverageDelay')} value={row.coverageDelay} />

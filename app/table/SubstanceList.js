@@ -6,26 +6,15 @@ import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Section } from '../../components/layout/Section.js';
 import { useCatalogue } from '../../context/StoresContext.js';
+import { listTableSubstances } from '../../lib/content/tableSubstances.js';
 
 const INITIAL_COUNT = 6;
 const PAGE_SIZE = 100;
 
-/** Lists the substances of `tableId`: those that it names, then the members of its classes. */
-function listSubstances(substances, tableId) {
-  const linked = substances.filter((substance) => substance.tableIds.includes(tableId));
-  const named = linked.filter(({ links }) =>
-    links.some((link) => link.tableId === tableId && !link.className),
-  );
-  return [...new Set([...named, ...linked])];
-}
-
-export function SubstanceList({ tableId }) {
+export function SubstanceList({ table }) {
   const { t } = useTranslation();
-  const { substances } = useCatalogue();
-  const linkedSubstances = useMemo(
-    () => listSubstances(substances, tableId),
-    [substances, tableId],
-  );
+  const catalogue = useCatalogue();
+  const linkedSubstances = useMemo(() => listTableSubstances(catalogue, table), [catalogue, table]);
   const [visibleCount, setVisibleCount] = useState(INITIAL_COUNT);
   const totalCount = linkedSubstances.length;
   if (totalCount === 0) return null;

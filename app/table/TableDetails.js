@@ -13,10 +13,14 @@ import { SubstanceList } from './SubstanceList.js';
 
 /** What follows the rows: notes, equivalent tables, substances, dates and references. */
 export function TableDetails({ table, notes }) {
-  const { id, createdOn, lastAmendedOn, references, equivalentTableIds } = table;
+  const { id, createdOn, lastAmendedOn, equivalentTableIds } = table;
   const { t } = useTranslation();
-  const { getTable } = useCatalogue();
+  const { getTable, getPendingEvents } = useCatalogue();
   const openTable = useOpenTable();
+  const references = [
+    ...getPendingEvents(id).map(({ refLabel, url }) => ({ label: refLabel, url })),
+    ...table.references,
+  ];
   return (
     <>
       {notes.length > 0 && (
@@ -40,7 +44,7 @@ export function TableDetails({ table, notes }) {
           </CardGroup>
         </Section>
       )}
-      <SubstanceList tableId={id} />
+      <SubstanceList table={table} />
       {(createdOn || lastAmendedOn || references.length > 0) && (
         <Section title={t('table.references')}>
           {createdOn && <AppText>{t('event.created', { date: createdOn })}</AppText>}

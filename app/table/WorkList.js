@@ -3,12 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { AppText } from '../../components/AppText.js';
-import { BulletItem } from '../../components/BulletItem.js';
 import { SPACING } from '../../constants/spacing.js';
 import { Footnotes } from './Footnotes.js';
+import { LegalText } from './LegalText.js';
 import { CrossReferenceLinks } from './TableLink.js';
-
-const BULLET_MARKER = '- ';
 
 /** The work list of the `rowCount` rows above it, to which its rule connects it. */
 export function WorkList({ item }) {
@@ -24,15 +22,7 @@ export function WorkList({ item }) {
           {`${t('works.scope', { count: rowCount })} ${t(`works.${listType}.help`)}`}
         </AppText>
       </View>
-      {row.works.map((work, index) => {
-        const isBullet = work.startsWith(BULLET_MARKER);
-        const Paragraph = isBullet ? BulletItem : AppText;
-        return (
-          <Paragraph key={index} isFrench selectable>
-            {isBullet ? work.slice(BULLET_MARKER.length) : work}
-          </Paragraph>
-        );
-      })}
+      <LegalText paragraphs={row.works} />
       <Footnotes notes={footnotes} tableId={row.tableId} />
       <CrossReferenceLinks text={row.works.join(' ')} tableId={row.tableId} />
     </View>
