@@ -13,7 +13,7 @@ export function createMatch({ group, term, matchType, words }, tableId) {
   for (let index = 0; index < links.length; index += 1) {
     const link = links[index];
     if (link.tableId !== tableId) continue;
-    sourceExcerpts.push(link.sourceExcerpt);
+    if (!sourceExcerpts.includes(link.sourceExcerpt)) sourceExcerpts.push(link.sourceExcerpt);
     className ??= link.className;
   }
   let via = parentName;

@@ -11,7 +11,19 @@ const MIN_JOINED_PREFIX_LENGTH = 6;
  */
 export function createTermIndex(terms) {
   const text = terms.map((term) => term.replaceAll(TERM_SEPARATOR, ' ')).join(TERM_SEPARATOR);
-  return { terms, ...normalizeText(text) };
+  return { terms, ...normalizeText(text), offsetsByTrigram: new Map() };
+}
+
+/** Lists the offsets of `trigram`. The scan is cached, so the next keystrokes of a word skip it. */
+function getTrigramOffsets({ characters, offsetsByTrigram }, trigram) {
+  let offsets = offsetsByTrigram.get(trigram);
+  if (!offsets) {
+    offsets = [];
+    let offset = -1;
+    while ((offset = characters.indexOf(trigram, offset + 1)) !== -1) offsets.push(offset);
+    offsetsByTrigram.set(trigram, offsets);
+  }
+  return offsets;
 }
 
 /** Returns the index of the term that holds `offset`, which is `lowerBound` or later. */
@@ -37,7 +49,8 @@ function hasInnerBoundary(flags, start, end) {
  * Finds the occurrences of the phrase `words` (as returned by normalizeText) in `termIndex`.
  * Returns `{ termNumber, start, end, matchType, isWholeWords }` for each, in term order.
  */
-export function findHits({ characters, flags, termOffsets }, words) {
+export function findHits(termIndex, words) {
+  const { characters, flags, termOffsets } = termIndex;
   const stems = words.map(foldPlural);
   const phrase = stems.join('');
   const hits = [];
@@ -46,10 +59,12 @@ export function findHits({ characters, flags, termOffsets }, words) {
   const firstLength = stems[0].length;
   const pluralEnding = words.at(-1).slice(stems.at(-1).length);
   let termNumber = 0;
-  let start = -1;
-  while ((start = characters.indexOf(phrase, start + 1)) !== -1) {
+  const offsets = getTrigramOffsets(termIndex, phrase.slice(0, 3));
+  for (let index = 0; index < offsets.length; index += 1) {
+    const start = offsets[index];
     const startsWord = flags[start] === WORD_BOUNDARY;
     if (!startsWord && (firstLength < MIN_INFIX_LENGTH || flags[start] & EXCLUDED)) continue;
+    if (!characters.startsWith(phrase, start)) continue;
 
     const end = start + phrase.length;
     const endsWord = (flags[end] & WORD_BOUNDARY) !== 0;
