@@ -26,6 +26,15 @@ export function AppText({ variant = 'body', color = 'text', isFrench, style, chi
   );
 }
 
-export function Heading({ level = 2, ...props }) {
-  return <AppText variant="heading" role="heading" aria-level={level} {...props} />;
+/** At large text sizes the two largest variants shrink, or their words would break across lines. */
+export function Heading({ level = 2, variant = 'heading', ...props }) {
+  const isReduced = useTheme().isLargeText && ['display', 'title'].includes(variant);
+  return (
+    <AppText
+      variant={isReduced ? 'strong' : variant}
+      role="heading"
+      aria-level={level}
+      {...props}
+    />
+  );
 }

@@ -19,7 +19,6 @@ export function createTheme({ isDark, fontScale }) {
       surfaceVariant: colors.mutedContainer,
     },
     fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.regular } }),
-    fontScale,
     isLargeText: fontScale >= LARGE_TEXT_SCALE,
   };
 }

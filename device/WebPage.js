@@ -5,7 +5,8 @@ import { WebView } from 'react-native-webview';
 const ALL_ORIGINS = ['*'];
 
 function isHttpsRequest({ url }) {
-  return url.startsWith('https://');
+  // iOS also asks about the empty frames of a page.
+  return /^(https:\/\/|about:(blank|srcdoc)$)/.test(url);
 }
 
 /** Displays the page at `url`, with no persistent cookies or cache. */

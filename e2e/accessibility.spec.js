@@ -72,3 +72,15 @@ test('the clipping check fails on a row of fixed height', async ({ app, page }) 
     expect.stringContaining('Tendinopathie'),
   );
 });
+
+test('at the largest text size, the disclaimer scrolls by touch to its button', async ({
+  app,
+  page,
+}) => {
+  await page.goto('/?fontScale=3');
+  await app.getByText('Before you start').click({ trial: true });
+  await expect(async () => {
+    await app.dragTouch({ x: 200, y: 780 }, { x: 0, y: -700 });
+    await expect(app.getButton('I understand')).toBeInViewport({ timeout: 200 });
+  }).toPass({ timeout: 30_000 });
+});

@@ -86,3 +86,15 @@ test('a failed write puts the star back and says so', async ({ app, page }) => {
   await expect(app.toast).toContainText('Saving failed');
   await expect(page.getByRole('checkbox')).not.toBeChecked();
 });
+
+test('a swipe in the other direction removes nothing, and the card still opens', async ({
+  app,
+}) => {
+  await app.saveFavourites(['RG-4']);
+  await app.openTab('favourites');
+  await app.dragTouch({ x: 60, y: 140 }, { x: 200, y: 0 });
+  await expect(async () => {
+    await app.favourites.tap();
+    await expect(app.getByTestId('table-body')).toBeVisible({ timeout: 3000 });
+  }).toPass({ timeout: 15_000 });
+});

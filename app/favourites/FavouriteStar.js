@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { IconButton } from '../../components/Button.js';
 import { useServices } from '../../context/ServicesContext.js';
@@ -20,6 +21,8 @@ export const FavouriteStar = memo(function FavouriteStar({ tableId }) {
       icon={isFavourite ? 'star' : 'star-outline'}
       color={isFavourite ? 'primary' : 'muted'}
       onPress={() => {
+        // The keyboard would cover the undo offer, or the report of a failed write.
+        Keyboard.dismiss();
         haptics.confirmSelection();
         toggleFavourite(tableId);
       }}

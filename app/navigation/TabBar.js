@@ -32,7 +32,7 @@ function TabButton({ name, isSelected, badgeCount, onPress }) {
           { backgroundColor: colors[isSelected ? 'primaryContainer' : 'background'] },
         ]}
       >
-        <Icon name={TABS[name].icon} color={color} size={isLargeText ? 30 : 24} />
+        <Icon name={TABS[name].icon} color={color} size={24} />
         {badgeCount > 0 && (
           <View style={[styles.badge, { backgroundColor: colors.primary }]}>
             {!isLargeText && (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
+import { ExpandableList } from '../../components/ExpandableList.js';
 import { Icon } from '../../components/Icon.js';
 import { useAnnouncement } from '../../components/useAnnouncement.js';
 import { layout } from '../../constants/styles.js';
@@ -20,12 +21,14 @@ export function CasNumberList({ casNumbers, messageCodes }) {
   return (
     <Card>
       <AppText variant="label">{t('cas.count', { count: casNumbers.length })}</AppText>
-      {casNumbers.map((entry) => (
-        <View key={entry.casNumber} style={layout.row}>
-          <Icon {...STATUS_ICONS[entry.status]} size={18} />
-          <AppText variant="small">{t(`cas.${entry.status}`, entry)}</AppText>
-        </View>
-      ))}
+      <ExpandableList collapsedCount={10} style={layout.stack}>
+        {casNumbers.map((entry) => (
+          <View key={entry.casNumber} style={layout.row}>
+            <Icon {...STATUS_ICONS[entry.status]} size={18} />
+            <AppText variant="small">{t(`cas.${entry.status}`, entry)}</AppText>
+          </View>
+        ))}
+      </ExpandableList>
       {messageCodes.map((code) => (
         <AppText key={code} role="alert" variant="caption" color="warning">
           {t(`notice.${code}.message`)}

@@ -14,7 +14,8 @@ export const ResultCard = memo(function ResultCard({ result, onOpen }) {
   const { tableId, matches, score } = result;
   const { t } = useTranslation();
   const { getTable, getStatus } = useCatalogue();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [expandedResult, setExpandedResult] = useState(null);
+  const isExpanded = expandedResult === result;
   const { title, replacedById } = getTable(tableId);
   const hasMatches = matches.length > 0;
 
@@ -26,7 +27,7 @@ export const ResultCard = memo(function ResultCard({ result, onOpen }) {
           color="muted"
           label={t('reason.expand', { count: matches.length, score })}
           isExpanded={isExpanded}
-          onChange={setIsExpanded}
+          onChange={(value) => setExpandedResult(value ? result : null)}
         />
       )}
       {hasMatches && isExpanded && <ReasonList matches={matches} />}

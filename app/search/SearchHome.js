@@ -1,11 +1,11 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { CardGroup } from '../../components/Card.js';
-import { ExpandButton } from '../../components/ExpandButton.js';
+import { ExpandableList } from '../../components/ExpandableList.js';
 import { Section } from '../../components/layout/Section.js';
 import { ListRow } from '../../components/ListRow.js';
 import { layout } from '../../constants/styles.js';
@@ -36,23 +36,6 @@ const FAMILY_ICONS = {
   zoonoses: 'paw-outline',
 };
 
-function ExpandableGroup({ collapsedCount, children }) {
-  const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
-  return (
-    <View>
-      <CardGroup>{isExpanded ? children : children.slice(0, collapsedCount)}</CardGroup>
-      {children.length > collapsedCount && (
-        <ExpandButton
-          label={t('common.showAll', { count: children.length })}
-          isExpanded={isExpanded}
-          onChange={setIsExpanded}
-        />
-      )}
-    </View>
-  );
-}
-
 function RecentSearches() {
   const { t } = useTranslation();
   const entries = useAppStore('history', (state) => state.entries);
@@ -77,7 +60,7 @@ function RecentSearches() {
   }
   return (
     <Section title={t('search.recent')}>
-      <ExpandableGroup collapsedCount={4}>
+      <ExpandableList Container={CardGroup} collapsedCount={4}>
         {entries.map((entry) => (
           <ListRow
             key={entry.query}
@@ -89,7 +72,7 @@ function RecentSearches() {
             onPress={() => repeatSearch(entry)}
           />
         ))}
-      </ExpandableGroup>
+      </ExpandableList>
     </Section>
   );
 }
@@ -121,7 +104,7 @@ export const SearchHome = memo(function SearchHome() {
         </CardGroup>
       </Section>
       <Section title={t('search.byFamily')}>
-        <ExpandableGroup collapsedCount={6}>
+        <ExpandableList Container={CardGroup} collapsedCount={6}>
           {families.map(({ id, label }) => (
             <ListRow
               key={id}
@@ -130,7 +113,7 @@ export const SearchHome = memo(function SearchHome() {
               onPress={() => browseFamily(id)}
             />
           ))}
-        </ExpandableGroup>
+        </ExpandableList>
       </Section>
     </ScrollView>
   );

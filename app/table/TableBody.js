@@ -1,4 +1,4 @@
-import { useMemo, useRef } from 'react';
+import { useDeferredValue, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -15,6 +15,8 @@ import { TableDetails } from './TableDetails.js';
 import { TableToolbar } from './TableToolbar.js';
 import { useScrollAnchors } from './useScrollAnchors.js';
 
+const FIRST_PAGE_SIZE = 10;
+
 /** The scrolling content of Table detail. It opens on the first row that `matches` point to. */
 export function TableBody({ table, matches, header }) {
   const { t, i18n } = useTranslation();
@@ -29,6 +31,10 @@ export function TableBody({ table, matches, header }) {
   );
   const matchedRowIds = useMemo(() => findMatchedRowIds(rows, matches ?? []), [rows, matches]);
   const matchedItems = items.filter((item) => matchedRowIds.includes(item.key));
+
+  // The first paint stops a screen or two below the point where the table opens.
+  const isComplete = useDeferredValue(true, false);
+  const itemCount = isComplete ? items.length : items.indexOf(matchedItems[0]) + FIRST_PAGE_SIZE;
 
   function scrollToFirstMatch() {
     if (hasScrolledRef.current || matchedItems.length === 0) return;
@@ -65,7 +71,7 @@ export function TableBody({ table, matches, header }) {
             <Notice icon="format-list-checks" message={t('table.closedAgentList')} />
           )}
           {rows.length > 0 && <CriteriaHelp />}
-          {items.map((item) => (
+          {items.slice(0, itemCount).map((item) => (
             <View key={item.key} ref={(view) => registerAnchor(item.key, view)} collapsable={false}>
               <OutlineItem
                 item={item}
@@ -74,7 +80,7 @@ export function TableBody({ table, matches, header }) {
               />
             </View>
           ))}
-          <TableDetails table={table} notes={otherNotes} />
+          {itemCount >= items.length && <TableDetails table={table} notes={otherNotes} />}
           <Notice tone="muted" message={t('disclaimer.line')} />
         </View>
       </ScrollView>
