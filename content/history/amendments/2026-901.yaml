@@ -1,10 +1,13 @@
 decree: 2026-901
 effectiveOn: 2026-09-30
+# Sources: article 3 of the decree; article R. 461-9 of the Social Security Code.
 applicability:
   fr: >-
-    Vaut pour un certificat médical initial établi à partir du 30 septembre 2026.
+    Vaut pour un certificat médical initial établi à partir du 30 septembre 2026. Les examens
+    nécessaires au diagnostic restent à fournir.
   en: >-
-    Applies where the initial medical certificate is dated 30 September 2026 or later.
+    Applies where the initial medical certificate is dated 30 September 2026 or later. The
+    examinations needed for the diagnosis must still be supplied.
 changes:
   - kind: amended
     articleIds:
@@ -94,11 +97,12 @@ changes:
       Le tableau n’exige plus de radiographie, de scanner ou d’analyse de tissus pour la silicose
       aiguë ou chronique (A1, A2), la kaolinose, la talcose, la graphitose (B) et la fibrose
       pulmonaire due à la houille (C2) ; l’un de ces examens reste exigé pour la pneumoconiose due à
-      la houille (C1).
+      la houille (C1). Les lésions décrites restent exigées dans tous les cas.
     en: >-
       The table no longer requires an X-ray, CT scan or tissue analysis for acute or chronic
       silicosis (A1, A2), kaolinosis, talcosis, graphitosis (B) and pulmonary fibrosis caused by
-      coal (C2); one of these is still required for coal pneumoconiosis (C1).
+      coal (C2); one of these is still required for coal pneumoconiosis (C1). The lesions described
+      are still required in every case.
 
   - kind: amended
     articleIds:
@@ -216,13 +220,14 @@ changes:
     fr: >-
       Le tableau n’exige plus d’examens radiologiques pour l’arthrose du coude (les signes
       d’ostéophytose restent exigés) et les ostéonécroses du poignet (A, B), d’épreuves
-      fonctionnelles pour les troubles de la main avec phénomène de Raynaud (A), ni d’artériographie
-      montrant un anévrisme ou une thrombose pour le syndrome du marteau hypothénar (C).
+      fonctionnelles pour les troubles de la main (A, le phénomène de Raynaud doit toujours être
+      objectivé), ni d’artériographie montrant un anévrisme ou une thrombose pour le syndrome du
+      marteau hypothénar (C).
     en: >-
       The table no longer requires radiological examinations for elbow osteoarthritis (signs of
       osteophytes are still required) and osteonecrosis of the wrist (A, B), functional tests for
-      hand disorders with Raynaud’s phenomenon (A), or an arteriogram showing an aneurysm or
-      thrombosis for hypothenar hammer syndrome (C).
+      hand disorders (A, Raynaud’s phenomenon must still be shown), or an arteriogram showing an
+      aneurysm or thrombosis for hypothenar hammer syndrome (C).
 
   - kind: amended
     articleIds:

@@ -1,10 +1,14 @@
 decree: 2026-902
 effectiveOn: 2026-09-30
+# Sources: article 2 of the decree; article R. 461-9 of the Social Security Code, which applies
+# through article R. 751-115 of the Rural Code.
 applicability:
   fr: >-
-    Vaut pour un certificat médical initial établi à partir du 30 septembre 2026.
+    Vaut pour un certificat médical initial établi à partir du 30 septembre 2026. Les examens
+    nécessaires au diagnostic restent à fournir.
   en: >-
-    Applies where the initial medical certificate is dated 30 September 2026 or later.
+    Applies where the initial medical certificate is dated 30 September 2026 or later. The
+    examinations needed for the diagnosis must still be supplied.
 changes:
   - kind: amended
     articleIds:
@@ -44,11 +48,11 @@ changes:
     fr: >-
       Le tableau n’exige plus de radiographie, de scanner ou d’analyse de tissus pour la silicose
       aiguë ou chronique (A1, A2), la kaolinose, la talcose et la graphitose (B), ni de sérologie
-      pour l’aspergillose qui complique une silicose.
+      pour l’aspergillose qui complique une silicose ; les lésions décrites restent exigées.
     en: >-
       The table no longer requires an X-ray, CT scan or tissue analysis for acute or chronic
       silicosis (A1, A2), kaolinosis, talcosis and graphitosis (B), or serology for aspergillosis as
-      a complication of silicosis.
+      a complication of silicosis; the lesions described are still required.
 
   - kind: amended
     articleIds:
@@ -123,12 +127,13 @@ changes:
       Le tableau n’exige plus d’explorations fonctionnelles respiratoires (EFR) pour l’asthme ou la
       dyspnée asthmatiforme (A), de signes radiologiques pour la pneumopathie interstitielle aiguë
       ou subaiguë (B), ni de signes radiologiques et d’EFR altérées pour la pneumopathie chronique
-      (C) ; les autres conditions demeurent, dont les signes immunologiques (B, C).
+      (C) ; les autres conditions demeurent, dont les EFR altérées (B) et les signes immunologiques
+      (B, C).
     en: >-
       The table no longer requires lung function tests for asthma or asthma-like dyspnoea (A),
       radiological signs for acute or subacute interstitial pneumonitis (B), or radiological signs
       and impaired lung function for chronic pneumonitis (C); the other conditions remain, including
-      immunological signs (B, C).
+      impaired lung function tests (B) and immunological signs (B, C).
 
   - kind: amended
     articleIds:
