@@ -13,9 +13,9 @@ networks:
     actorKind: fund
     scheme: both
     phone: '3646'
-    source: service-public-phones
+    source: cgss-contacts
   cssm:
-    label: Caisse de sécurité sociale de Mayotte (CSSM)
+    label: Caisse de sécurité sociale de Mayotte (CSSM), appels depuis Mayotte
     actorKind: fund
     scheme: general
     phone: 02 69 61 91 91

@@ -15,6 +15,10 @@ actu-environnement-2024:
   date: 2025-11-25
 bimsa:
   label: MSA, Le Bimsa
+cgss-contacts:
+  label: Service Public (numéro national) ; site relevé dans des documents publics non officiels
+  url: https://www.service-public.gouv.fr/particuliers/vosdroits/F1020
+  date: 2026-09-24
 decree-55-806:
   label: Décret n° 55-806 (copie d’Etalab)
   url: https://github.com/etalab/lois-non-codifiees-et-reglements-francais/blob/bc8b10d73781f4c996ccd3da9714053d1588b087/decret/1955/decret-n55-806-du-17-juin-1955/README.md
@@ -47,6 +51,10 @@ decree-2026-901:
   label: Décret n° 2026-901
   url: https://www.legifrance.gouv.fr/jorf/id/JORFTEXT000054909329
   date: 2026-09-24
+decree-2026-902:
+  label: Décret n° 2026-902
+  url: https://www.legifrance.gouv.fr/jorf/id/JORFTEXT000054909480
+  date: 2026-09-24
 dinum-domains:
   label: DINUM, noms de domaine du secteur public
   url: https://github.com/etalab/noms-de-domaine-organismes-secteur-public/blob/fe23ea940eedb8c0b745fcbcf7f1fad505fa3c7e/urls.txt
@@ -72,15 +80,15 @@ law-72-965:
   label: Loi n° 72-965
   url: https://www.legifrance.gouv.fr/affichTexte.do?cidTexte=JORFTEXT000000322318&categorieLien=cid
   date: 1972-10-25
+ma-sante-2024:
+  label: Assurance Maladie, citée par Ma Santé
+  url: https://ma-sante.news/malaise-surcharge-precarite-pourquoi-meurt-on-au-travail
 pic-2021:
   label: Assurance Maladie, citée par PIC Magazine
   url: https://mobile.pic-magazine.fr/actualite/sante-securite-au-travail/plus-de-600-000-at-en-2021
-presanse-2022:
-  label: Assurance Maladie, citée par Présanse Pays de la Loire
-  url: https://presanse-paysdelaloire.fr/les-chiffres-cles-des-accidents-du-travail-et-des-maladies-professionnelles-en-2022/
-presanse-2024:
-  label: Assurance Maladie, citée par Présanse Paca-Corse
-  url: https://www.presanse-pacacorse.org/actualites/dernieres-actualites/rapport-annuel-2024-de-lassurance-maladie-risques-professionnels
+sante-et-travail-1919:
+  label: Santé & Travail, avril 2020
+  url: https://www.sante-et-travail.fr/1919-2019-loi-sous-reconnaissance-maladies-professionnelles-a-100-ans
 senate-amendment-708:
   label: Sénat, amendement n° 708 au projet de loi de financement de la sécurité sociale
   url: https://conferenceconsensuslogement.senat.fr/enseance/2025-2026/122/Amdt_708.html
@@ -124,9 +132,6 @@ form-13661:
   date: 2020-11-17
 third-party-links:
   label: Adresse relevée dans des documents publics non officiels
-vyv-history:
-  label: Groupe VYV, « Historique et principes », 2022
-  url: https://www.groupe-vyv.fr/book-secu/184-Historique-et-principes.html
 wikipedia-inrs:
   label: Wikipédia, « Institut national de recherche et de sécurité »
   url: https://fr.m.wikipedia.org/wiki/Institut_national_de_recherche_et_de_s%C3%A9curit%C3%A9

@@ -91,13 +91,14 @@ steps:
         duration: { fr: 2 ans, en: 2 years }
         description:
           fr: >-
-            Votre dernier délai pour faire valoir vos droits. Il part, selon le cas, du certificat
-            médical qui vous informe du lien possible avec le travail, de l’arrêt de travail ou de
-            la fin des indemnités journalières.
+            Votre dernier délai pour faire valoir vos droits. Il part, selon le cas, de l’arrêt de
+            travail (ou, s’il est plus tardif, du certificat médical qui vous informe du lien
+            possible avec le travail), de la fin des indemnités journalières ou de l’entrée de la
+            maladie dans un tableau.
           en: >-
-            Your final time limit to claim. Depending on the case, it runs from the medical
-            certificate that tells you of the possible link with work, from stopping work or from
-            the end of daily allowances.
+            Your final time limit to claim. Depending on the case, it runs from stopping work (or,
+            if later, from the medical certificate that tells you of the possible link with work),
+            from the end of daily allowances or from the day the disease entered a table.
     references:
       [
         form-16130,
@@ -174,6 +175,7 @@ steps:
         CSS R. 461-9,
         CRPM L. 751-7,
         decree-2026-901,
+        decree-2026-902,
       ]
 
   - id: investigation
@@ -273,10 +275,12 @@ steps:
       - fr: >-
           Pour contester un refus, écrivez d’abord à la commission de recours amiable de la caisse
           (CRA), ou à la commission médicale de recours amiable (CMRA) si le désaccord est médical.
-          Vous pourrez ensuite saisir le tribunal.
+          Vous pourrez ensuite saisir le tribunal. Les délais de recours ne s’imposent à vous que
+          s’ils vous ont été indiqués par écrit.
         en: >-
           To appeal a refusal, write first to the fund’s appeals commission (CRA), or to the medical
-          appeals commission (CMRA) if the dispute is medical. You can then go to court.
+          appeals commission (CMRA) if the dispute is medical. You can then go to court. The time
+          limits for appeals bind you only if you were told of them in writing.
     documents:
       - fr: Notification de la décision, à conserver et à joindre en copie à un recours
         en: Notice of the decision, to keep and to copy with any appeal

@@ -9,14 +9,14 @@
       at fault. In return, compensation is at a fixed rate.
 
 - year: 1919
-  source: vyv-history
+  source: sante-et-travail-1919
   text:
     fr: >-
-      La loi du 25 octobre applique ce principe aux maladies dues au travail. Il n’existe alors que
-      deux tableaux, pour le plomb et le mercure.
+      La loi du 25 octobre applique ce principe aux maladies dues au travail. Les tableaux 1 (plomb)
+      et 2 (mercure) datent de cette année-là.
     en: >-
-      The law of 25 October applies this principle to diseases caused by work. There are only two
-      tables at first, for lead and mercury.
+      The law of 25 October applies this principle to diseases caused by work. Tables 1 (lead) and 2
+      (mercury) date from that year.
 
 - year: 1946
   source: senate-history
@@ -168,8 +168,10 @@
   source: decree-2026-901
   text:
     fr: >-
-      Le 30 septembre, des examens jusque-là imposés, comme l’IRM de l’épaule, sont retirés de 55
-      tableaux des deux régimes.
+      Le 30 septembre, des examens jusque-là imposés, comme l’IRM de l’épaule, sont retirés de 41
+      tableaux du régime général et, par un second décret, de 14 tableaux agricoles. Les examens
+      nécessaires au diagnostic restent à fournir.
     en: >-
       On 30 September, examinations that had been compulsory, such as a shoulder MRI, are removed
-      from 55 tables of both schemes.
+      from 41 general scheme tables and, by a second decree, from 14 agricultural tables. The
+      examinations needed for the diagnosis must still be supplied.

@@ -6,11 +6,13 @@
   unit: { fr: cas, en: cases }
   note:
     fr: >-
-      Les confinements ont réduit l’activité en 2020, et l’Assurance Maladie juge atypique la baisse
-      de 2022. L’année 2023 n’est pas reprise ici.
+      Chaque année vient d’une publication différente, dont la définition peut varier. Les
+      confinements ont réduit l’activité en 2020, et l’Assurance Maladie juge atypique la baisse de
+      2022. L’année 2023 n’est pas reprise ici.
     en: >-
-      Lockdowns reduced activity in 2020, and the national health insurance considers the 2022
-      decrease atypical. The year 2023 is not included here.
+      Each year comes from a different publication, whose definition may vary. Lockdowns reduced
+      activity in 2020, and the national health insurance considers the 2022 decrease atypical. The
+      year 2023 is not included here.
   figures:
     - { year: 2020, value: 40219, source: inrs-2020 }
     - { year: 2021, value: 47398, source: pic-2021 }
@@ -26,7 +28,7 @@
     fr: Ils forment la grande majorité des maladies prises en charge.
     en: They make up the great majority of compensated diseases.
   figures:
-    - { year: 2022, value: 38286, source: presanse-2022 }
+    - { year: 2019, value: 44492, source: ameli-2019 }
 
 - seriesId: general-asbestos
   label:
@@ -57,7 +59,7 @@
   note: null
   figures:
     - { year: 2023, value: 196, source: face-au-risque-2023 }
-    - { year: 2024, value: 215, source: presanse-2024 }
+    - { year: 2024, value: 215, source: ma-sante-2024 }
 
 - seriesId: agricultural-musculoskeletal
   label:
