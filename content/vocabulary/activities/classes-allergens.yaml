@@ -134,3 +134,7 @@ classes:
       RG-68: transport et manipulation de peaux
       RA-7: transport et manipulation de peaux
       RA-45: préparation de fourrures
+  - id: air-conditioned-offices
+    label: bureaux climatisés
+    links:
+      RG-66bis: de bureaux ou d'habitation dont l'atmosphère est climatisée

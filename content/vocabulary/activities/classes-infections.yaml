@@ -289,3 +289,8 @@ classes:
       RA-7: transport et manipulation de peaux
       RA-16: cuirs verts
       RA-51: cuirs verts
+  - id: fieldwork
+    label: travail de terrain en milieu naturel
+    links:
+      RG-19: forêt, bois, bocage, steppe ou lande
+      RA-5bis: forêt, bois, bocage, steppe ou lande

@@ -34,7 +34,15 @@ entries:
         - RA-53
         - RA-57bis
   - label: bâtiment
-    synonyms: [ouvrier du bâtiment, ouvrière du bâtiment, construction worker]
+    synonyms:
+      [
+        ouvrier du bâtiment,
+        ouvrière du bâtiment,
+        construction worker,
+        artisan du bâtiment,
+        compagnon du bâtiment,
+        artisane du bâtiment,
+      ]
     classes:
       [
         cement-on-site,
@@ -128,7 +136,7 @@ entries:
         - RA-46
         - RA-57
   - label: ouvrier des travaux publics
-    synonyms: [ouvrier TP, ouvrier VRD]
+    synonyms: [ouvrier TP, ouvrier VRD, ouvrière TP, ouvrière VRD]
     classes:
       [
         formwork-oil,
@@ -213,7 +221,28 @@ entries:
         - RA-53
         - RA-57bis
   - label: maçon
-    synonyms: [maçonne, maçonnerie, aide-maçon, briqueteur, mason, bricklayer]
+    synonyms:
+      [
+        maçonne,
+        maçonnerie,
+        aide-maçon,
+        briqueteur,
+        mason,
+        bricklayer,
+        moellonneur,
+        murailler,
+        limousinant,
+        parpineur,
+        jointoyeur,
+        maçon-finisseur,
+        briqueteuse,
+        moellonneuse,
+        muraillère,
+        limousinante,
+        parpineuse,
+        jointoyeuse,
+        maçonne-finisseuse,
+      ]
     classes:
       [
         cement-on-site,
@@ -280,7 +309,18 @@ entries:
         - RA-47
   - label: coffreur
     synonyms:
-      [coffreuse, bancheur, coffreur-bancheur, coffreur-boiseur, coffrage, décoffrage, formworker]
+      [
+        coffreuse,
+        bancheur,
+        coffreur-bancheur,
+        coffreur-boiseur,
+        coffrage,
+        décoffrage,
+        formworker,
+        bancheuse,
+        coffreuse-bancheuse,
+        coffreuse-boiseuse,
+      ]
     classes:
       [
         cement-on-site,
@@ -309,7 +349,16 @@ entries:
         - RA-53
         - RA-57bis
   - label: ferrailleur du bâtiment
-    synonyms: [ferrailleuse, ferraillage, armaturier, poseur d'armatures, steel fixer]
+    synonyms:
+      [
+        ferrailleuse,
+        ferraillage,
+        armaturier,
+        poseur d'armatures,
+        steel fixer,
+        armaturière,
+        poseuse d'armatures,
+      ]
     classes:
       [
         cement-on-site,
@@ -328,7 +377,16 @@ entries:
         - RA-53
         - RA-57bis
   - label: chapiste
-    synonyms: [dallagiste, applicateur de chape, coulage de chape, dallage, ragréage, screed layer]
+    synonyms:
+      [
+        dallagiste,
+        applicateur de chape,
+        coulage de chape,
+        dallage,
+        ragréage,
+        screed layer,
+        applicatrice de chape,
+      ]
     classes:
       [
         cement-on-site,
@@ -420,7 +478,7 @@ entries:
         - RA-53
         - RA-57bis
   - label: poseur de sols
-    synonyms: [poseur de revêtements de sol]
+    synonyms: [poseur de revêtements de sol, poseuse de sols, poseuse de revêtements de sol]
     classes:
       [
         kneeling,
@@ -446,7 +504,16 @@ entries:
         - RA-57bis
   - label: parqueteur
     synonyms:
-      [parqueteuse, poseur de parquet, ponçage de parquet, vitrificateur, vitrification de parquet]
+      [
+        parqueteuse,
+        poseur de parquet,
+        ponçage de parquet,
+        vitrificateur,
+        vitrification de parquet,
+        parquetiste,
+        poseuse de parquet,
+        vitrificatrice,
+      ]
     classes:
       [
         kneeling,
@@ -471,7 +538,20 @@ entries:
         - RA-53
         - RA-57bis
   - label: plâtrier
-    synonyms: [plâtrière, plâtrerie, staffeur, stucateur, plasterer]
+    synonyms:
+      [
+        plâtrière,
+        plâtrerie,
+        staffeur,
+        stucateur,
+        plasterer,
+        stuqueur,
+        gypsier,
+        ornemaniste,
+        staffeuse,
+        stuqueuse,
+        gypsière,
+      ]
     classes:
       [
         upper-limb-movements,
@@ -502,6 +582,12 @@ entries:
         poseur de faux plafonds,
         pose de placo,
         drywall installer,
+        plafiste,
+        bandeur,
+        plâtrière-plaquiste,
+        jointeuse,
+        poseuse de cloisons,
+        poseuse de faux plafonds,
       ]
     classes:
       [
@@ -513,6 +599,7 @@ entries:
         fastening-guns,
         sanders,
         construction-sites,
+        silica-cutting,
       ]
     main:
       tables:
@@ -527,7 +614,14 @@ entries:
         - RA-53
         - RA-57bis
   - label: peintre
-    synonyms: [peintre en bâtiment, travaux de peinture, painter]
+    synonyms:
+      [
+        peintre en bâtiment,
+        travaux de peinture,
+        painter,
+        poseur de papier peint,
+        poseuse de papier peint,
+      ]
     classes:
       [
         upper-limb-movements,
@@ -591,7 +685,20 @@ entries:
         - RA-48
         - RA-57bis
   - label: façadier
-    synonyms: [façadière, ravaleur, ravalement de façade, enduiseur, crépisseur]
+    synonyms:
+      [
+        façadière,
+        ravaleur,
+        ravalement de façade,
+        enduiseur,
+        crépisseur,
+        itéiste,
+        ragréeur,
+        ravaleuse,
+        enduiseuse,
+        crépisseuse,
+        ragréeuse,
+      ]
     classes:
       [
         cement-on-site,
@@ -614,7 +721,18 @@ entries:
         - RA-39
         - RA-57bis
   - label: couvreur
-    synonyms: [couvreuse, zingueur, toiture, roofer]
+    synonyms:
+      [
+        couvreuse,
+        zingueur,
+        toiture,
+        roofer,
+        lauzier,
+        poseur de gouttières,
+        zingueuse,
+        lauzière,
+        poseuse de gouttières,
+      ]
     classes:
       [
         kneeling,
@@ -644,7 +762,7 @@ entries:
         - RA-53
         - RA-57bis
   - label: étancheur
-    synonyms: [étancheuse, étanchéiste, étanchéité, asphalteur, waterproofer]
+    synonyms: [étancheuse, étanchéiste, étanchéité, asphalteur, waterproofer, asphalteuse]
     classes:
       [
         kneeling,
@@ -675,7 +793,7 @@ entries:
         - RA-53
         - RA-57bis
   - label: bardeur
-    synonyms: [bardeuse, bardage, poseur de bardage]
+    synonyms: [bardeuse, bardage, poseur de bardage, poseuse de bardage]
     classes:
       [
         upper-limb-movements,
@@ -694,7 +812,7 @@ entries:
         - RA-46
         - RA-57bis
   - label: charpentier
-    synonyms: [charpentière, charpenterie, carpenter]
+    synonyms: [charpentière, charpenterie, carpenter, fustier]
     classes:
       [
         wood-dust,
@@ -729,6 +847,10 @@ entries:
         construction métallique,
         monteur de structures métalliques,
         steel erector,
+        monteur-levageur,
+        monteuse en charpente métallique,
+        monteuse de structures métalliques,
+        monteuse-levageuse,
       ]
     classes:
       [
@@ -752,7 +874,16 @@ entries:
         - RA-46
         - RA-57bis
   - label: plombier
-    synonyms: [plombière, plomberie, installateur sanitaire, plumber]
+    synonyms:
+      [
+        plombière,
+        plomberie,
+        installateur sanitaire,
+        plumber,
+        poseur de compteurs d'eau,
+        installatrice sanitaire,
+        poseuse de compteurs d'eau,
+      ]
     classes:
       [
         kneeling,
@@ -783,7 +914,17 @@ entries:
         - RA-53
         - RA-57bis
   - label: chauffagiste
-    synonyms: [installateur thermique, heating engineer]
+    synonyms:
+      [
+        installateur thermique,
+        heating engineer,
+        cheministe,
+        poseur de poêles,
+        monteur en chauffage,
+        installatrice thermique,
+        poseuse de poêles,
+        monteuse en chauffage,
+      ]
     classes:
       [
         kneeling,
@@ -811,7 +952,14 @@ entries:
         - RA-53
         - RA-57bis
   - label: entretien de chaudières
-    synonyms: [dépanneur de chaudières, technicien de chauffage]
+    synonyms:
+      [
+        dépanneur de chaudières,
+        technicien de chauffage,
+        dépanneuse de chaudières,
+        technicienne de chauffage,
+        entretien de brûleurs,
+      ]
     classes:
       [
         kneeling,
@@ -839,7 +987,16 @@ entries:
         - RA-53
         - RA-57bis
   - label: frigoriste
-    synonyms: [climaticien, technicien du froid, technicien CVC, refrigeration technician]
+    synonyms:
+      [
+        climaticien,
+        technicien du froid,
+        technicien CVC,
+        refrigeration technician,
+        climaticienne,
+        technicienne du froid,
+        technicienne CVC,
+      ]
     classes:
       [
         upper-limb-movements,
@@ -868,7 +1025,22 @@ entries:
         - RA-57bis
   - label: électricien
     synonyms:
-      [électricienne, électricien du bâtiment, électricité, installateur électrique, electrician]
+      [
+        électricienne,
+        électricien du bâtiment,
+        électricité,
+        installateur électrique,
+        electrician,
+        monteur électricien,
+        domoticien,
+        installateur d'alarmes,
+        installateur de bornes de recharge,
+        installatrice électrique,
+        monteuse électricienne,
+        domoticienne,
+        installatrice d'alarmes,
+        installatrice de bornes de recharge,
+      ]
     classes:
       [
         upper-limb-movements,
@@ -895,7 +1067,14 @@ entries:
         - RA-53
         - RA-57bis
   - label: électricien industriel
-    synonyms: [électrotechnicien, électrotechnicienne, électricien de maintenance]
+    synonyms:
+      [
+        électrotechnicien,
+        électrotechnicienne,
+        électricien de maintenance,
+        automaticien,
+        automaticienne,
+      ]
     classes: [upper-limb-movements, kneeling, asbestos-maintenance, chlorinated-degreasing]
     links:
       RG-9: l'entretien des transformateurs et des condensateurs
@@ -908,7 +1087,20 @@ entries:
         - RA-47
         - RA-47bis
   - label: monteur de réseaux électriques
-    synonyms: [lignard, monteur de lignes, ligneur, lineworker]
+    synonyms:
+      [
+        lignard,
+        monteur de lignes,
+        ligneur,
+        lineworker,
+        caténairiste,
+        monteur en éclairage public,
+        monteuse de réseaux électriques,
+        lignarde,
+        monteuse de lignes,
+        ligneuse,
+        monteuse en éclairage public,
+      ]
     classes: [upper-limb-movements, climbing, utility-lines, loads-public-works, coal-tar]
     main:
       tables:
@@ -924,6 +1116,12 @@ entries:
         installateur télécom,
         tireur de câbles,
         antenniste,
+        technicien en télécommunication,
+        technicien en téléphonie,
+        monteur raccordeur,
+        installatrice télécom,
+        tireuse de câbles,
+        monteuse raccordeuse,
       ]
     classes:
       [upper-limb-movements, kneeling, climbing, utility-lines, asbestos-maintenance, hammer-drills]
@@ -936,7 +1134,7 @@ entries:
         - RA-47
         - RA-53
   - label: ascensoriste
-    synonyms: [technicien d'ascenseurs, lift engineer]
+    synonyms: [technicien d'ascenseurs, lift engineer, technicienne d'ascenseurs]
     classes:
       [
         upper-limb-movements,
@@ -977,7 +1175,20 @@ entries:
         - RA-46
         - RA-57bis
   - label: vitrier
-    synonyms: [vitrière, miroitier, miroiterie, poseur de vitrages, glazier]
+    synonyms:
+      [
+        vitrière,
+        miroitier,
+        miroiterie,
+        poseur de vitrages,
+        glazier,
+        poseur de miroirs,
+        poseur de façades vitrées,
+        miroitière,
+        poseuse de vitrages,
+        poseuse de miroirs,
+        poseuse de façades vitrées,
+      ]
     classes: [upper-limb-movements, loads-construction, lead-paint]
     main:
       tables:
@@ -987,7 +1198,17 @@ entries:
         - RA-57bis
   - label: poseur de menuiseries
     synonyms:
-      [poseur de fenêtres, poseur de fermetures, storiste, poseur de vérandas, window fitter]
+      [
+        poseur de fenêtres,
+        poseur de fermetures,
+        storiste,
+        poseur de vérandas,
+        window fitter,
+        poseuse de menuiseries,
+        poseuse de fenêtres,
+        poseuse de fermetures,
+        poseuse de vérandas,
+      ]
     classes:
       [
         upper-limb-movements,
@@ -1009,7 +1230,14 @@ entries:
         - RA-53
         - RA-57bis
   - label: cuisiniste
-    synonyms: [poseur de cuisines, monteur de meubles, kitchen fitter]
+    synonyms:
+      [
+        poseur de cuisines,
+        monteur de meubles,
+        kitchen fitter,
+        poseuse de cuisines,
+        monteuse de meubles,
+      ]
     classes: [upper-limb-movements, kneeling, loads-delivery, wood-dust, sanders]
     main:
       tables:
@@ -1020,7 +1248,8 @@ entries:
         - RA-53
         - RA-57bis
   - label: échafaudeur
-    synonyms: [monteur d'échafaudages, échafaudage, scaffolder]
+    synonyms:
+      [monteur d'échafaudages, échafaudage, scaffolder, échafaudeuse, monteuse d'échafaudages]
     classes: [upper-limb-movements, climbing, hammering, construction-sites, loads-industrial-sites]
     main:
       tables:
@@ -1046,7 +1275,15 @@ entries:
         - RA-47bis
         - RA-47ter
   - label: poseur d'isolation
-    synonyms: [isolation thermique, isolateur, projeteur de mousse, insulation installer]
+    synonyms:
+      [
+        isolation thermique,
+        isolateur,
+        projeteur de mousse,
+        insulation installer,
+        poseuse d'isolation,
+        projeteuse de mousse,
+      ]
     classes:
       [asbestos-insulation, polyurethane-foams, upper-limb-movements, kneeling, loads-construction]
     main:
@@ -1058,7 +1295,7 @@ entries:
         - RA-43
         - RA-47
   - label: désamianteur
-    synonyms: [désamianteuse, opérateur de désamiantage]
+    synonyms: [désamianteuse, opérateur de désamiantage, opératrice de désamiantage]
     classes: [asbestos-removal, upper-limb-movements, loads-industrial-sites]
     main:
       tables:
@@ -1070,7 +1307,16 @@ entries:
         - RA-47ter
   - label: démolisseur
     synonyms:
-      [démolition, déconstruction, ouvrier de démolition, curage de bâtiment, demolition worker]
+      [
+        démolition,
+        déconstruction,
+        ouvrier de démolition,
+        curage de bâtiment,
+        demolition worker,
+        gravatier,
+        démolisseuse,
+        gravatière,
+      ]
     classes:
       [
         asbestos-removal,
@@ -1103,7 +1349,7 @@ entries:
       RG-30: locaux et annexes revêtus ou contenant des matériaux à base d'amiante
       RA-47: locaux et annexes revêtus ou contenant des matériaux à base d'amiante
   - label: terrassier
-    synonyms: [terrassement, ouvrier terrassier, groundworker]
+    synonyms: [terrassement, ouvrier terrassier, groundworker, terrassière, ouvrière terrassière]
     classes:
       [
         jackhammers,
@@ -1136,6 +1382,9 @@ entries:
         pelliste,
         conducteur de pelle,
         heavy equipment operator,
+        conducteur de bulldozer,
+        conducteur de chargeuse,
+        chauffeuse d'engins,
       ]
     classes: [earthmoving-machines, silica-construction, repeated-gripping]
     main:
@@ -1151,7 +1400,14 @@ entries:
       tables:
         - RG-97
   - label: canalisateur
-    synonyms: [canalisatrice, poseur de canalisations, pose de canalisations, pipelayer]
+    synonyms:
+      [
+        canalisatrice,
+        poseur de canalisations,
+        pose de canalisations,
+        pipelayer,
+        poseuse de canalisations,
+      ]
     classes:
       [
         wastewater,
@@ -1193,7 +1449,14 @@ entries:
         - RA-47
         - RA-53
   - label: travaux routiers
-    synonyms: [ouvrier routier, constructeur de routes, road worker]
+    synonyms:
+      [
+        ouvrier routier,
+        constructeur de routes,
+        road worker,
+        ouvrière routière,
+        constructrice de routes,
+      ]
     classes:
       [
         road-binders,
@@ -1220,7 +1483,18 @@ entries:
         - RA-46
         - RA-57
   - label: applicateur d'enrobés
-    synonyms: [tireur au râteau, goudronneur, goudronnage]
+    synonyms:
+      [
+        tireur au râteau,
+        goudronneur,
+        goudronnage,
+        bitumage,
+        bitumier,
+        gravillonneur,
+        répandeur,
+        applicatrice d'enrobés,
+        tireuse au râteau,
+      ]
     classes:
       [
         road-binders,
@@ -1247,7 +1521,15 @@ entries:
         - RA-46
         - RA-57
   - label: cantonnier
-    synonyms: [cantonnière, agent de voirie, agent des routes]
+    synonyms:
+      [
+        cantonnière,
+        agent de voirie,
+        agent des routes,
+        ouvrier autoroutier,
+        agent d'exploitation des routes,
+        ouvrière autoroutière,
+      ]
     classes:
       [
         garden-machinery,
@@ -1276,7 +1558,7 @@ entries:
         - RA-46
         - RA-57
   - label: paveur
-    synonyms: [paveuse, pavage, poseur de bordures, dalleur]
+    synonyms: [paveuse, pavage, poseur de bordures, dalleur, poseuse de bordures]
     classes:
       [
         kneeling,
@@ -1298,7 +1580,18 @@ entries:
         - RA-39
         - RA-53
   - label: foreur
-    synonyms: [foreuse, forage, sondeur, puisatier, driller]
+    synonyms:
+      [
+        foreuse,
+        forage,
+        sondeur,
+        puisatier,
+        driller,
+        fonceur de puits,
+        sondeuse,
+        puisatière,
+        fonceuse de puits,
+      ]
     classes:
       [
         silica-extraction,
@@ -1308,6 +1601,7 @@ entries:
         upper-limb-movements,
         loads-public-works,
         construction-sites,
+        trenches,
       ]
     main:
       tables:
@@ -1318,7 +1612,16 @@ entries:
         - RA-29
         - RA-46
   - label: scieur-carotteur
-    synonyms: [carottage, sciage du béton, rainurage, ponçage du béton]
+    synonyms:
+      [
+        carottage,
+        sciage du béton,
+        rainurage,
+        ponçage du béton,
+        rainureuse,
+        carotteuse,
+        découpeuse thermique,
+      ]
     classes:
       [
         silica-cutting,
@@ -1336,7 +1639,8 @@ entries:
         - RA-22
         - RA-29
   - label: ouvrier de tunnel
-    synonyms: [travaux souterrains, tunnelier, creusement de tunnel, tunnel worker]
+    synonyms:
+      [travaux souterrains, tunnelier, creusement de tunnel, tunnel worker, ouvrière de tunnel]
     classes:
       [
         silica-extraction,
@@ -1361,7 +1665,15 @@ entries:
         - RG-69
         - RG-98
   - label: poseur de voies
-    synonyms: [agent de la voie, poseur de voies ferrées, travaux ferroviaires, track worker]
+    synonyms:
+      [
+        agent de la voie,
+        poseur de voies ferrées,
+        travaux ferroviaires,
+        track worker,
+        poseuse de voies,
+        poseuse de voies ferrées,
+      ]
     classes:
       [
         jackhammers,
@@ -1394,7 +1706,14 @@ entries:
         - RA-35
         - RA-35bis
   - label: fumiste
-    synonyms: [maçon fumiste, fumisterie, briqueteur réfractaire, réfection de fours]
+    synonyms:
+      [
+        maçon fumiste,
+        fumisterie,
+        briqueteur réfractaire,
+        réfection de fours,
+        briqueteuse réfractaire,
+      ]
     classes:
       [
         asbestos-insulation,
@@ -1419,7 +1738,8 @@ entries:
         - RA-47bis
         - RA-57bis
   - label: applicateur de résine
-    synonyms: [résineur, poseur de sols en résine]
+    synonyms:
+      [résineur, poseur de sols en résine, applicatrice de résine, poseuse de sols en résine]
     classes:
       [
         epoxy-resins,
@@ -1445,7 +1765,15 @@ entries:
         - RA-53
   - label: tailleur de pierre
     synonyms:
-      [tailleuse de pierre, taille de pierre, sculpteur sur pierre, graveur sur pierre, stonemason]
+      [
+        tailleuse de pierre,
+        taille de pierre,
+        sculpteur sur pierre,
+        graveur sur pierre,
+        stonemason,
+        sculptrice sur pierre,
+        graveuse sur pierre,
+      ]
     classes:
       [
         silica-stonework,
@@ -1466,7 +1794,7 @@ entries:
         - RA-39
         - RA-46
   - label: marbrier
-    synonyms: [marbrière, granitier, marbrerie, marbrier funéraire]
+    synonyms: [marbrière, granitier, marbrerie, marbrier funéraire, granitière]
     classes:
       [
         silica-stonework,
@@ -1490,14 +1818,33 @@ entries:
         - RA-46
         - RA-57bis
   - label: façonnier de plans de travail
+    synonyms: [façonnière de plans de travail]
     classes: [silica-stonework, noise-minerals, grinding, upper-limb-movements, loads-manufacturing]
   - label: géomètre
-    synonyms: [géomètre-topographe, topographe, arpenteur, expert foncier, land surveyor]
+    synonyms:
+      [
+        géomètre-topographe,
+        topographe,
+        arpenteur,
+        expert foncier,
+        land surveyor,
+        arpenteuse,
+        experte foncière,
+      ]
     links:
       RG-19: expertise agricole et foncière, arpentage et levé de plan
       RA-5bis: toute zone présentant un couvert végétal
   - label: agent de maintenance des bâtiments
-    synonyms: [agent technique, ouvrier d'entretien, factotum, homme toutes mains]
+    synonyms:
+      [
+        agent technique,
+        ouvrier d'entretien,
+        factotum,
+        homme toutes mains,
+        homme d'entretien,
+        agent multiservice,
+        agente de maintenance des bâtiments,
+      ]
     classes:
       [
         upper-limb-movements,
@@ -1516,7 +1863,20 @@ entries:
         - RA-47
         - RA-53
   - label: agent communal
-    synonyms: [employé communal, agent municipal, agent technique territorial]
+    synonyms:
+      [
+        employé communal,
+        agent municipal,
+        agent technique territorial,
+        adjoint technique,
+        agent de mairie,
+        employé municipal,
+        employé de mairie,
+        employée communale,
+        adjointe technique,
+        employée municipale,
+        employée de mairie,
+      ]
     classes: [garden-machinery, pesticide-use, upper-limb-movements, kneeling, cleaning-products]
     main:
       tables:
@@ -1529,7 +1889,7 @@ entries:
         - RA-46
         - RA-53
   - label: fontainier
-    synonyms: [agent de réseau d'eau potable]
+    synonyms: [agent de réseau d'eau potable, fontenier, fontainière, fontenière]
     classes: [trenches, utility-lines, asbestos-cutting, lead-handling, kneeling, repeated-gripping]
     main:
       tables:
@@ -1542,7 +1902,8 @@ entries:
         - RA-47
         - RA-53
   - label: installateur photovoltaïque
-    synonyms: [poseur de panneaux solaires]
+    synonyms:
+      [poseur de panneaux solaires, installatrice photovoltaïque, poseuse de panneaux solaires]
     classes: [upper-limb-movements, kneeling, climbing, loads-construction, hammer-drills]
     main:
       tables:
@@ -1553,7 +1914,7 @@ entries:
         - RA-53
         - RA-57bis
   - label: marquage routier
-    synonyms: [applicateur de signalisation]
+    synonyms: [applicateur de signalisation, applicatrice de signalisation]
     classes: [solvent-coatings, methyl-methacrylate, upper-limb-movements]
     main:
       tables:

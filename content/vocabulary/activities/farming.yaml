@@ -42,7 +42,16 @@ entries:
         - RA-59
         - RA-11
   - label: exploitant agricole
-    synonyms: [exploitante agricole, fermier, fermière]
+    synonyms:
+      [
+        exploitante agricole,
+        fermier,
+        fermière,
+        chef d'exploitation agricole,
+        métayer,
+        aide familial,
+        aide familiale,
+      ]
     classes:
       [
         pesticide-use,
@@ -120,7 +129,16 @@ entries:
         - RA-61
         - RA-59
   - label: ouvrier agricole
-    synonyms: [ouvrière agricole, saisonnier agricole, farm worker]
+    synonyms:
+      [
+        ouvrière agricole,
+        saisonnier agricole,
+        farm worker,
+        agent de plaine,
+        journalier agricole,
+        commis de ferme,
+        commise de ferme,
+      ]
     classes:
       [
         pesticide-use,
@@ -197,7 +215,23 @@ entries:
         - RA-59
   - label: céréalier
     synonyms:
-      [céréalière, grandes cultures, cultivateur, cultivatrice, betteravier, moisson, arable farmer]
+      [
+        céréalière,
+        grandes cultures,
+        cultivateur,
+        cultivatrice,
+        betteravier,
+        moisson,
+        arable farmer,
+        maïsiculteur,
+        sojaculteur,
+        liniculteur,
+        polyculteur,
+        betteravière,
+        maïsicultrice,
+        sojacultrice,
+        polycultrice,
+      ]
     classes:
       [
         pesticide-use,
@@ -229,6 +263,9 @@ entries:
         entrepreneur de travaux agricoles,
         CUMA,
         tractor driver,
+        conductrice d'engins agricoles,
+        chauffeuse agricole,
+        entrepreneuse de travaux agricoles,
       ]
     classes:
       [
@@ -250,7 +287,7 @@ entries:
         - RA-59
         - RA-61
   - label: viticulteur
-    synonyms: [viticultrice, viticulture, winegrower]
+    synonyms: [viticultrice, viticulture, winegrower, propriétaire-récoltant]
     classes:
       [
         pesticide-use,
@@ -343,7 +380,7 @@ entries:
         - RA-59
         - RA-61
   - label: ouvrier viticole
-    synonyms: [ouvrière viticole]
+    synonyms: [ouvrière viticole, tâcheron viticole, agent viticole]
     classes:
       [
         pesticide-use,
@@ -385,7 +422,29 @@ entries:
         - RA-53
         - RA-57bis
   - label: arboriculteur
-    synonyms: [arboricultrice, arboriculture, verger, ouvrier arboricole, oléiculteur, fruit grower]
+    synonyms:
+      [
+        arboricultrice,
+        arboriculture,
+        verger,
+        ouvrier arboricole,
+        oléiculteur,
+        fruit grower,
+        agrumiculteur,
+        pomiculteur,
+        fruiticulteur,
+        kiwiculteur,
+        pruniculteur,
+        nuciculteur,
+        producteur de fruits,
+        ouvrière arboricole,
+        oléicultrice,
+        agrumicultrice,
+        pomicultrice,
+        fruiticultrice,
+        kiwicultrice,
+        prunicultrice,
+      ]
     classes:
       [
         pesticide-use,
@@ -424,7 +483,21 @@ entries:
         - RA-39
         - RA-57bis
   - label: maraîcher
-    synonyms: [maraîchère, maraîchage, légumier, serriste, endivier, market gardener]
+    synonyms:
+      [
+        maraîchère,
+        maraîchage,
+        légumier,
+        serriste,
+        endivier,
+        market gardener,
+        producteur de légumes,
+        producteur de fraises,
+        récolte des fraises,
+        endivière,
+        productrice de légumes,
+        productrice de fraises,
+      ]
     classes:
       [
         pesticide-use,
@@ -464,6 +537,12 @@ entries:
         ouvrier horticole,
         floriculteur,
         horticulturist,
+        bulbiculteur,
+        rosiériste,
+        greffeur,
+        floricultrice,
+        bulbicultrice,
+        greffeuse,
       ]
     classes:
       [
@@ -653,7 +732,7 @@ entries:
         - RA-40
         - RA-45
   - label: riziculteur
-    synonyms: [riziculture, rizière]
+    synonyms: [riziculture, rizière, rizicultrice]
     classes: [pesticide-use, tractor-driving, farm-work, noise-farm-machinery]
     links:
       RG-19: travaux de drainage, de curage des fossés
@@ -666,7 +745,8 @@ entries:
         - RA-5
         - RA-58
   - label: bananeraie
-    synonyms: [ouvrier de bananeraie, culture de la banane, planteur de bananes]
+    synonyms:
+      [ouvrier de bananeraie, culture de la banane, planteur de bananes, planteuse de bananes]
     classes: [pesticide-use, insecticide-use, loads-farming, upper-limb-movements, farm-work]
     links:
       RG-19: travaux de culture de la banane
@@ -682,7 +762,8 @@ entries:
         - RA-59
         - RA-61
   - label: coupeur de canne
-    synonyms: [culture de la canne à sucre, planteur de canne]
+    synonyms:
+      [culture de la canne à sucre, planteur de canne, coupeuse de canne, planteuse de canne]
     classes: [pesticide-use, loads-farming, upper-limb-movements, farm-work]
     links:
       RG-19: travaux de coupe de cannes à sucre
@@ -710,7 +791,15 @@ entries:
         - RA-59
         - RA-61
   - label: agent de silo
-    synonyms: [silo, coopérative agricole, stockage de céréales, magasinier agricole]
+    synonyms:
+      [
+        silo,
+        coopérative agricole,
+        stockage de céréales,
+        magasinier agricole,
+        grainetier,
+        grainetière,
+      ]
     classes: [grain-dust, pesticide-use, insecticide-use, rodents, loads-storage, forklift-driving]
     links:
       RG-26: agent de désinsectisation
@@ -728,7 +817,7 @@ entries:
         - RA-59
         - RA-61
   - label: semencier
-    synonyms: [traitement des semences, station de semences, enrobage de semences]
+    synonyms: [traitement des semences, station de semences, enrobage de semences, semencière]
     classes: [pesticide-use, insecticide-use, grain-dust, loads-storage]
     links:
       RG-2: phyto-pharmaceutiques contenant du mercure
@@ -742,7 +831,8 @@ entries:
         - RA-59
         - RA-61
   - label: éleveur
-    synonyms: [éleveuse, livestock farmer]
+    synonyms:
+      [éleveuse, livestock farmer, polyéleveur, naisseur, aide d'élevage, polyéleveuse, naisseuse]
     classes:
       [
         ruminants,
@@ -816,6 +906,14 @@ entries:
         producteur laitier,
         productrice laitière,
         producteur de lait,
+        vituliculteur,
+        éleveur de veaux,
+        éleveur de vaches,
+        manadier,
+        gardian,
+        productrice de lait,
+        vitulicultrice,
+        manadière,
       ]
     classes:
       [
@@ -882,7 +980,7 @@ entries:
         - RA-49
         - RA-57bis
   - label: berger
-    synonyms: [bergère, bergerie, shepherd]
+    synonyms: [bergère, bergerie, shepherd, moutonnier, pâtre, moutonnière]
     classes:
       [
         ruminants,
@@ -1058,7 +1156,7 @@ entries:
         - RA-52
         - RA-57bis
   - label: éleveur de volailles
-    synonyms: [éleveur de canards, gaveur, ramasseur de volailles]
+    synonyms: [éleveur de canards, gaveur, ramasseur de volailles, gaveuse]
     classes:
       [
         birds,
@@ -1085,7 +1183,7 @@ entries:
         - RA-52
         - RA-57bis
   - label: accouveur
-    synonyms: [couvoir, sexeur]
+    synonyms: [couvoir, sexeur, accouveuse, sexeuse]
     classes: [birds, animal-allergens, formaldehyde-disinfection, hand-movements]
     main:
       tables:
@@ -1096,10 +1194,10 @@ entries:
         - RA-45
         - RA-52
   - label: éleveur d'oiseaux
-    synonyms: [oiselier, oisellerie, colombophile, éleveur de pigeons, fauconnier]
+    synonyms: [oiselier, oisellerie, colombophile, éleveur de pigeons, fauconnier, fauconnière]
     classes: [birds, animal-allergens]
   - label: cuniculteur
-    synonyms: [éleveur de lapins, cuniculture, éleveur de visons]
+    synonyms: [éleveur de lapins, cuniculture, éleveur de visons, cuniculiculteur, cuniculicultrice]
     classes: [animal-allergens, animal-care, mammals]
     links:
       RG-68: léporidés, de petits rongeurs et d'animaux à fourrure
@@ -1132,7 +1230,7 @@ entries:
     synonyms: [apicultrice, apiculture, beekeeper]
     classes: [animal-allergens, loads-farming, farm-work]
   - label: éleveur d'insectes
-    synonyms: [sériciculteur, magnanerie]
+    synonyms: [sériciculteur, magnanerie, magnanier, séricicultrice]
     classes: [allergenic-products]
     links:
       RG-66: arthropodes et de leurs larves
@@ -1152,7 +1250,7 @@ entries:
         - RA-39
         - RA-49
   - label: contrôleur laitier
-    synonyms: [peseur laitier, contrôle laitier]
+    synonyms: [peseur laitier, contrôle laitier, contrôleuse laitière, peseuse laitière]
     classes: [ruminants, cattle, animal-allergens]
     links:
       RA-34: laiteries et laboratoires de contrôle
@@ -1174,6 +1272,12 @@ entries:
         moniteur d'équitation,
         monitrice d'équitation,
         stable hand,
+        étalonnier,
+        enseignant d'équitation,
+        guide équestre,
+        soigneur d'équidés,
+        cocher,
+        soigneuse d'équidés,
       ]
     classes:
       [animal-care, mammals, animal-allergens, mouldy-hay, loads-farming, upper-limb-movements]
@@ -1196,7 +1300,7 @@ entries:
         - RA-39
         - RA-45
   - label: driver de trot
-    synonyms: [lad-driver, entraîneur de chevaux]
+    synonyms: [lad-driver, entraîneur de chevaux, entraîneuse de chevaux]
     classes: [animal-care, animal-allergens, mouldy-hay, upper-limb-movements]
     links:
       RA-57: conduite des sulkys de courses et d'entraînement de trot
@@ -1208,7 +1312,7 @@ entries:
         - RA-45
         - RA-57
   - label: maréchal-ferrant
-    synonyms: [maréchalerie, pareur de sabots, farrier]
+    synonyms: [maréchalerie, pareur de sabots, farrier, maréchale-ferrante, pareuse de sabots]
     classes: [hammering, upper-limb-movements, kneeling, animal-allergens, animal-care]
     links:
       RG-42: le martelage
@@ -1318,7 +1422,7 @@ entries:
         - RA-52
         - RA-55
   - label: toiletteur
-    synonyms: [toiletteuse, toilettage, toiletteur canin, pet groomer]
+    synonyms: [toiletteuse, toilettage, toiletteur canin, pet groomer, toiletteuse canine]
     classes: [animal-allergens, animal-care, upper-limb-movements]
     links:
       RG-46: travaux de soins et de toilettage
@@ -1335,7 +1439,18 @@ entries:
         - RA-45
         - RA-50
   - label: soigneur animalier
-    synonyms: [soigneuse animalière, zoo, parc zoologique, parc animalier, zookeeper]
+    synonyms:
+      [
+        soigneuse animalière,
+        zoo,
+        parc zoologique,
+        parc animalier,
+        zookeeper,
+        dresseur animalier,
+        dompteur,
+        dresseuse animalière,
+        dompteuse,
+      ]
     classes:
       [
         animal-care,
@@ -1350,6 +1465,8 @@ entries:
     links:
       RG-88: travaux exécutés dans les parcs zoologiques
       RA-51: travaux exécutés dans les parcs zoologiques
+      RG-24: caprins, ovins, bovins, porcins
+      RA-6: caprins, ovins, bovins, porcins
     main:
       tables:
         - RG-19
@@ -1410,10 +1527,29 @@ entries:
         éducateur canin,
         maître-chien,
         kennel,
+        dresseur de chiens,
+        agent cynophile,
+        pension pour animaux,
+        éleveur de chats,
+        éleveur d'animaux de compagnie,
+        comportementaliste animalier,
+        éducatrice canine,
+        dresseuse de chiens,
       ]
     classes: [animal-care, mammals, animal-allergens, rabies-suspect-animals]
   - label: bûcheron
-    synonyms: [bûcheronne, bûcheronnage, abattage d'arbres, exploitation forestière, lumberjack]
+    synonyms:
+      [
+        bûcheronne,
+        bûcheronnage,
+        abattage d'arbres,
+        exploitation forestière,
+        lumberjack,
+        abatteur d'arbres,
+        tronçonneur,
+        ébrancheur,
+        abatteuse d'arbres,
+      ]
     classes:
       [chainsaws, forests, wood-dust, loads-farming, upper-limb-movements, petrol-tools, farm-work]
     links:
@@ -1433,7 +1569,21 @@ entries:
         - RA-57bis
   - label: ouvrier forestier
     synonyms:
-      [sylviculteur, sylviculture, sylvicultrice, ouvrier sylvicole, forestier, forestry worker]
+      [
+        sylviculteur,
+        sylviculture,
+        sylvicultrice,
+        ouvrier sylvicole,
+        forestier,
+        forestry worker,
+        reboiseur,
+        populiculteur,
+        planteur forestier,
+        ouvrière forestière,
+        reboiseuse,
+        populicultrice,
+        planteuse forestière,
+      ]
     classes:
       [
         chainsaws,
@@ -1461,7 +1611,7 @@ entries:
         - RA-56
         - RA-57bis
   - label: élagueur
-    synonyms: [élagueuse, élagage, arboriste grimpeur, tree surgeon]
+    synonyms: [élagueuse, élagage, arboriste grimpeur, tree surgeon, éhouppeur, éhouppeuse]
     classes:
       [
         chainsaws,
@@ -1485,7 +1635,15 @@ entries:
         - RA-46
         - RA-57bis
   - label: débardeur
-    synonyms: [débardage, conducteur d'engins forestiers, conducteur d'abatteuse]
+    synonyms:
+      [
+        débardage,
+        conducteur d'engins forestiers,
+        conducteur d'abatteuse,
+        porteur forestier,
+        débusqueur,
+        porteuse forestière,
+      ]
     classes: [forests, noise-farm-machinery, lubricants]
     links:
       RG-42: ébranchage mécanique des arbres
@@ -1498,12 +1656,22 @@ entries:
         - RA-46
         - RA-57
   - label: garde forestier
-    synonyms: [agent forestier, technicien forestier, ONF, forest ranger]
+    synonyms:
+      [
+        agent forestier,
+        technicien forestier,
+        ONF,
+        forest ranger,
+        écogarde,
+        ingénieur forestier,
+        technicienne forestière,
+        ingénieure forestière,
+      ]
     classes: [forests, wild-game, rabies-suspect-animals]
     links:
       RG-19: expertise agricole et foncière, arpentage et levé de plan
   - label: garde-chasse
-    synonyms: [piégeur, piégeage, gamekeeper]
+    synonyms: [piégeur, piégeage, gamekeeper, trappeur, louvetier]
     classes: [forests, wild-game, rabies-suspect-animals]
     links:
       RG-19: destruction des rongeurs
@@ -1511,7 +1679,7 @@ entries:
       RA-5: de piégeage, de garde-chasse
       RA-51: travaux de garde-chasse
   - label: garde-pêche
-    synonyms: [pêcheur en eau douce, guide de pêche]
+    synonyms: [pêcheur en eau douce, guide de pêche, pêcheuse en eau douce]
     classes: [aquatic-environments]
     links:
       RG-19: activités nautiques, halieutiques, subaquatiques
@@ -1521,14 +1689,38 @@ entries:
         - RG-19
         - RA-5
   - label: agent de rivière
-    synonyms: [technicien de rivière, éclusier, éclusière, faucardage, entretien des cours d'eau]
+    synonyms:
+      [
+        technicien de rivière,
+        éclusier,
+        éclusière,
+        faucardage,
+        entretien des cours d'eau,
+        barragiste,
+        garde-rivière,
+        dragage,
+        curage des fossés,
+        technicienne de rivière,
+      ]
     classes: [waterway-maintenance, garden-machinery]
     main:
       tables:
         - RG-19
         - RA-5
   - label: pisciculteur
-    synonyms: [piscicultrice, pisciculture, aquaculteur, aquaculture, fish farmer]
+    synonyms:
+      [
+        piscicultrice,
+        pisciculture,
+        aquaculteur,
+        aquaculture,
+        fish farmer,
+        ouvrier aquacole,
+        ouvrier piscicole,
+        salmoniculteur,
+        aquacultrice,
+        salmonicultrice,
+      ]
     classes:
       [
         aquatic-environments,
@@ -1560,6 +1752,11 @@ entries:
         ostréiculture,
         mytiliculteur,
         oyster farmer,
+        ouvrier ostréicole,
+        ouvrier conchylicole,
+        ouvrier mytilicole,
+        conchylicultrice,
+        mytilicultrice,
       ]
     classes: [aquatic-environments, loads-aquaculture, seafood-allergens, upper-limb-movements]
     main:
@@ -1568,7 +1765,17 @@ entries:
         - RA-39
         - RA-57bis
   - label: marin-pêcheur
-    synonyms: [pêcheur, pêche, chalutier, fisherman]
+    synonyms:
+      [
+        pêcheur,
+        pêche,
+        chalutier,
+        fisherman,
+        patron de pêche,
+        capitaine de pêche,
+        pêcheuse,
+        patronne de pêche,
+      ]
     classes: [seafood-allergens, boats-and-ports, noise-engines, upper-limb-movements]
     links:
       RG-88: pêcheries
@@ -1582,12 +1789,20 @@ entries:
         - RA-46
         - RA-51
   - label: goémonier
-    synonyms: [algoculteur, récolte d'algues]
+    synonyms: [algoculteur, récolte d'algues, goémonière, algocultrice]
     classes: [allergenic-products]
     links:
       RG-66bis: l'utilisation des algues et alginates
   - label: marchand de bestiaux
-    synonyms: [négociant en bétail, transport d'animaux]
+    synonyms:
+      [
+        négociant en bétail,
+        transport d'animaux,
+        maquignon,
+        marchande de bestiaux,
+        négociante en bétail,
+        maquignonne,
+      ]
     classes: [ruminants, cattle, pigs, mammals, animal-allergens, truck-driving]
     main:
       tables:
@@ -1600,5 +1815,11 @@ entries:
         - RA-49
         - RA-57
   - label: cressiculteur
-    synonyms: [cressiculture, cressonnière]
+    synonyms: [cressiculture, cressonnière, cressicultrice]
     classes: [waterway-maintenance, kneeling, repeated-gripping, farm-work]
+  - label: naturaliste de terrain
+    synonyms: [botaniste, zoologiste, ornithologue, écologue]
+    classes: [forests, fieldwork]
+  - label: épandage de fumier
+    synonyms: [fumier, lisier, purin]
+    classes: [ruminants, farm-work]

@@ -2,7 +2,19 @@
 
 entries:
   - label: boulanger
-    synonyms: [boulangère, boulangerie, boulanger-pâtissier, mitron, fournil, baker]
+    synonyms:
+      [
+        boulangère,
+        boulangerie,
+        boulanger-pâtissier,
+        mitron,
+        fournil,
+        baker,
+        pétrisseur,
+        viennoisier,
+        chef boulanger,
+        viennoisière,
+      ]
     classes: [flour-dust, upper-limb-movements, loads-storage]
     main:
       label: travail de la farine en boulangerie
@@ -13,7 +25,19 @@ entries:
         - RA-44
         - RA-45
   - label: pâtissier
-    synonyms: [pâtissière, pâtisserie, tourier, viennoiserie, biscuiterie, pastry chef]
+    synonyms:
+      [
+        pâtissière,
+        pâtisserie,
+        tourier,
+        viennoiserie,
+        biscuiterie,
+        pastry chef,
+        biscuitier,
+        chef pâtissier,
+        tourière,
+        biscuitière,
+      ]
     classes: [flour-dust, sweet-fruit, upper-limb-movements, loads-storage]
     main:
       tables:
@@ -36,10 +60,21 @@ entries:
         - RA-44
         - RA-45
   - label: chocolatier
-    synonyms: [chocolatière, confiseur, confiseuse, confiserie, confiturier, glacier]
+    synonyms:
+      [
+        chocolatière,
+        confiseur,
+        confiseuse,
+        confiserie,
+        confiturier,
+        glacier,
+        chocolaterie,
+        nougatier,
+        confiturière,
+      ]
     classes: [sweet-fruit, upper-limb-movements, allergenic-products]
   - label: meunier
-    synonyms: [meunière, minoterie, minotier, meunerie, semoulerie, miller]
+    synonyms: [meunière, minoterie, minotier, meunerie, semoulerie, miller, minotière]
     classes: [flour-dust, grain-dust, noise-food-processing, loads-storage, rodents]
     main:
       tables:
@@ -52,7 +87,19 @@ entries:
         - RA-46
         - RA-57bis
   - label: boucher
-    synonyms: [bouchère, boucherie, boucher-charcutier, tripier, butcher]
+    synonyms:
+      [
+        bouchère,
+        boucherie,
+        boucher-charcutier,
+        tripier,
+        butcher,
+        chevillard,
+        boucher chevalin,
+        chef boucher,
+        tripière,
+        chevillarde,
+      ]
     classes: [butchery, upper-limb-movements, loads-storage]
     links:
       RG-53: bovins, caprins, ovins, leurs viscères
@@ -70,7 +117,8 @@ entries:
         - RA-55
         - RA-57bis
   - label: charcutier
-    synonyms: [charcutière, charcuterie, salaison, salaisonnier, boyaudier]
+    synonyms:
+      [charcutière, charcuterie, salaison, salaisonnier, boyaudier, salaisonnière, boyaudière]
     classes:
       [butchery, upper-limb-movements, loads-storage, noise-food-processing, allergenic-products]
     links:
@@ -97,6 +145,8 @@ entries:
         atelier de découpe,
         meat cutter,
         opérateur de transformation des viandes,
+        pareuse,
+        opératrice de transformation des viandes,
       ]
     classes: [butchery, upper-limb-movements, loads-manufacturing, noise-food-processing]
     main:
@@ -110,7 +160,26 @@ entries:
         - RA-55
         - RA-57bis
   - label: abattoir
-    synonyms: [ouvrier d'abattoir, ouvrière d'abattoir, opérateur d'abattoir]
+    synonyms:
+      [
+        ouvrier d'abattoir,
+        ouvrière d'abattoir,
+        opérateur d'abattoir,
+        abatteur de bestiaux,
+        tueur en abattoir,
+        saigneur,
+        sacrificateur,
+        dépouilleur,
+        éviscérateur,
+        déboyaudeur,
+        opératrice d'abattoir,
+        abatteuse de bestiaux,
+        saigneuse,
+        sacrificatrice,
+        dépouilleuse,
+        éviscératrice,
+        déboyaudeuse,
+      ]
     classes: [slaughterhouses, ruminants, birds, upper-limb-movements]
     links:
       RG-42: l'abattage et l'éviscération des volailles
@@ -139,7 +208,15 @@ entries:
         - RA-55
         - RA-5
   - label: abattage de volailles
-    synonyms: [volailler, volaillère, découpe de volailles, accrocheur de volailles, plumage]
+    synonyms:
+      [
+        volailler,
+        volaillère,
+        découpe de volailles,
+        accrocheur de volailles,
+        plumage,
+        accrocheuse de volailles,
+      ]
     classes: [birds, upper-limb-movements, allergenic-products]
     links:
       RG-19: dans les abattoirs
@@ -183,7 +260,12 @@ entries:
         - RA-51
         - RA-57bis
   - label: inspecteur des viandes
-    synonyms: [technicien des services vétérinaires]
+    synonyms:
+      [
+        technicien des services vétérinaires,
+        inspectrice des viandes,
+        technicienne des services vétérinaires,
+      ]
     classes: [butchery, ruminants, birds]
     links:
       RG-19: dans les abattoirs
@@ -211,7 +293,22 @@ entries:
       RA-51: fabrication de gélatine
   - label: poissonnier
     synonyms:
-      [poissonnière, poissonnerie, mareyeur, mareyage, fileteur, fileteuse, écailler, fishmonger]
+      [
+        poissonnière,
+        poissonnerie,
+        mareyeur,
+        mareyage,
+        fileteur,
+        fileteuse,
+        écailler,
+        fishmonger,
+        découpeur de poissons,
+        filetage de poissons,
+        ouvrier de marée,
+        écaillère,
+        mareyeuse,
+        découpeuse de poissons,
+      ]
     classes: [kitchens, seafood-allergens, upper-limb-movements, loads-storage]
     links:
       RG-40: contact avec des eaux contaminées
@@ -240,6 +337,20 @@ entries:
         grillardin,
         rôtisseur,
         cuisinier de collectivité,
+        chef de partie,
+        second de cuisine,
+        entremétier,
+        sushiman,
+        restaurateur ambulant,
+        food truck,
+        chef cuisinier,
+        commise de cuisine,
+        traiteuse,
+        grillardine,
+        seconde de cuisine,
+        restauratrice ambulante,
+        cheffe de cuisine,
+        cheffe de partie,
       ]
     classes:
       [kitchens, canteens, food-allergens, sweet-fruit, cleaning-products, upper-limb-movements]
@@ -272,6 +383,11 @@ entries:
         équipier polyvalent,
         fast-food,
         catering,
+        employé de cafétéria,
+        sandwicherie,
+        snack,
+        équipière de restauration,
+        équipière polyvalente,
       ]
     classes: [kitchens, dishwashing, food-allergens, cleaning-products, upper-limb-movements]
     main:
@@ -291,6 +407,12 @@ entries:
         agent de cantine,
         restauration collective,
         restauration scolaire,
+        employé de cantine,
+        dame de cantine,
+        employé de collectivité,
+        agente de restauration collective,
+        employée de cantine,
+        employée de collectivité,
       ]
     classes: [kitchens, canteens, dishwashing, cleaning-products, upper-limb-movements]
     main:
@@ -328,6 +450,16 @@ entries:
         sommelier,
         sommelière,
         cafetier,
+        limonadier,
+        bistrotier,
+        commis de salle,
+        employé de salle,
+        runner,
+        maîtresse d'hôtel,
+        limonadière,
+        bistrotière,
+        commise de salle,
+        cheffe de rang,
       ]
     classes: [upper-limb-movements]
   - label: barman
@@ -389,7 +521,7 @@ entries:
         - RA-46
         - RA-51
   - label: fromager
-    synonyms: [fromagère, fromagerie, affineur, affinage de fromages, cheesemaker]
+    synonyms: [fromagère, fromagerie, affineur, affinage de fromages, cheesemaker, affineuse]
     classes: [enzymes, upper-limb-movements, loads-storage]
     links:
       RG-19: les laiteries, les fromageries
@@ -414,7 +546,7 @@ entries:
         - RA-45
         - RA-57bis
   - label: laiterie
-    synonyms: [ouvrier laitier, industrie laitière, dairy]
+    synonyms: [ouvrier laitier, industrie laitière, dairy, beurrier, yaourtier]
     classes: [disinfectants, upper-limb-movements, loads-manufacturing, noise-bottling]
     links:
       RG-19: les laiteries, les fromageries
@@ -433,7 +565,7 @@ entries:
         - RA-15
         - RA-39
   - label: brasseur
-    synonyms: [brasseuse, brasserie, malteur, malterie, brewer]
+    synonyms: [brasseuse, brasserie, malteur, malterie, brewer, malteuse]
     classes: [grain-dust, enzymes, noise-bottling, loads-storage]
     links:
       RG-19: les brasseries
@@ -454,7 +586,23 @@ entries:
         - RA-57bis
   - label: caviste
     synonyms:
-      [ouvrier de chai, maître de chai, chai, cave viticole, vinification, œnologue, cellar worker]
+      [
+        ouvrier de chai,
+        maître de chai,
+        chai,
+        cave viticole,
+        vinification,
+        œnologue,
+        cellar worker,
+        cidrier,
+        cidrerie,
+        agent de chai,
+        ouvrier de cave,
+        remueur,
+        dégorgeur,
+        maîtresse de chai,
+        cidrière,
+      ]
     classes: [sulphites, noise-bottling, loads-storage, upper-limb-movements, sweet-fruit]
     links:
       RG-19: les caves, les chais
@@ -470,16 +618,16 @@ entries:
         - RA-45
         - RA-57bis
   - label: embouteillage
-    synonyms: [embouteilleur, mise en bouteilles, bottling]
+    synonyms: [embouteilleur, mise en bouteilles, bottling, embouteilleuse]
     classes: [noise-bottling, upper-limb-movements, loads-manufacturing]
   - label: torréfacteur
-    synonyms: [torréfaction]
+    synonyms: [torréfaction, torréfactrice]
     classes: [allergenic-products]
     links:
       RG-66: manipulation du café vert
       RG-66bis: manipulation du café vert
   - label: manufacture de tabac
-    synonyms: [tabaculteur, cigarière]
+    synonyms: [tabaculteur, cigarière, tabacultrice]
     classes: [allergenic-products]
     links:
       RG-66: préparation et manipulation du tabac
@@ -522,7 +670,8 @@ entries:
         - RA-45
         - RA-46
   - label: saunier
-    synonyms: [paludier, marais salant]
+    synonyms:
+      [paludier, marais salant, saliculteur, salinier, saunière, paludière, salicultrice, salinière]
     classes: [upper-limb-movements, loads-farming]
   - label: vendeuse en boulangerie
     synonyms: [vendeur en boulangerie]

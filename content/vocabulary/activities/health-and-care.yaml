@@ -3,7 +3,15 @@
 entries:
   - label: soignant
     synonyms:
-      [soignante, personnel soignant, professionnel de santé, paramédical, healthcare worker]
+      [
+        soignante,
+        personnel soignant,
+        professionnel de santé,
+        paramédical,
+        healthcare worker,
+        personnel de santé,
+        professionnelle de santé,
+      ]
     classes:
       [
         care-staff,
@@ -28,6 +36,10 @@ entries:
         - RA-39
         - RA-44
         - RA-60
+        - RG-40
+        - RG-65
+        - RG-66
+        - RA-45
   - label: hôpital
     synonyms: [hôpitaux, CHU, centre hospitalier, hospital]
     classes:
@@ -188,7 +200,18 @@ entries:
         - RA-39
         - RA-60
   - label: infirmier
-    synonyms: [infirmière, IDE, infirmier diplômé d'État, nurse]
+    synonyms:
+      [
+        infirmière,
+        IDE,
+        infirmier diplômé d'État,
+        nurse,
+        infirmier en pratique avancée,
+        infirmier hygiéniste,
+        étudiant infirmier,
+        élève infirmier,
+        infirmière hygiéniste,
+      ]
     classes:
       [
         care-staff,
@@ -213,8 +236,20 @@ entries:
         - RA-39
         - RA-44
         - RA-60
+        - RG-40
+        - RG-65
+        - RG-66
+        - RA-45
   - label: aide-soignant
-    synonyms: [aide-soignante, care assistant, nursing assistant]
+    synonyms:
+      [
+        aide-soignante,
+        care assistant,
+        nursing assistant,
+        auxiliaire de soins,
+        agent de soins,
+        assistant de soins en gérontologie,
+      ]
     classes:
       [
         care-staff,
@@ -240,8 +275,11 @@ entries:
         - RA-39
         - RA-44
         - RA-60
+        - RG-65
+        - RG-66
+        - RA-45
   - label: agent de service hospitalier
-    synonyms: [ASH, agente de service hospitalier, ASHQ, hospital cleaner]
+    synonyms: [ASH, agente de service hospitalier, ASHQ, hospital cleaner, fille de salle]
     classes:
       [
         care-service-staff,
@@ -252,6 +290,8 @@ entries:
         disinfectants,
         latex-gloves,
       ]
+    links:
+      RG-55: élimination des selles contaminantes
     main:
       tables:
         - RG-45
@@ -265,6 +305,7 @@ entries:
         - RA-44
         - RA-45
         - RA-60
+        - RG-95
   - label: agent de bionettoyage
     synonyms: [bionettoyage, agent hospitalier, agent de service intérieur]
     classes:
@@ -277,6 +318,8 @@ entries:
         disinfectants,
         latex-gloves,
       ]
+    links:
+      RG-55: élimination des selles contaminantes
     main:
       tables:
         - RG-45
@@ -290,6 +333,7 @@ entries:
         - RA-44
         - RA-45
         - RA-60
+        - RG-95
   - label: brancardier
     synonyms: [brancardière, brancardage, hospital porter]
     classes: [care-staff, loads-stretchers, upper-limb-movements]
@@ -311,6 +355,7 @@ entries:
         transport sanitaire,
         chauffeur VSL,
         paramedic,
+        chauffeuse VSL,
       ]
     classes:
       [emergency-services, loads-stretchers, upper-limb-movements, disinfectants, latex-gloves]
@@ -328,7 +373,17 @@ entries:
         - RA-33
         - RA-39
   - label: médecin
-    synonyms: [docteur, praticien hospitalier, interne en médecine, physician, doctor]
+    synonyms:
+      [
+        docteur,
+        praticien hospitalier,
+        interne en médecine,
+        physician,
+        doctor,
+        médecin coordonnateur,
+        étudiant en médecine,
+        praticienne hospitalière,
+      ]
     classes: [care-staff, residential-care-staff, infectious-patient-care, latex-gloves]
     main:
       tables:
@@ -353,6 +408,16 @@ entries:
         rhumatologue,
         gastro-entérologue,
         hématologue,
+        allergologue,
+        angiologue,
+        phlébologue,
+        endocrinologue,
+        gérontologue,
+        cardiologue,
+        neurologue,
+        oto-rhino-laryngologiste,
+        pédopsychiatre,
+        addictologue,
       ]
     classes: [care-staff, residential-care-staff, infectious-patient-care, latex-gloves]
     main:
@@ -374,7 +439,7 @@ entries:
         - RG-100
         - RA-33
   - label: chirurgien
-    synonyms: [chirurgienne, surgeon]
+    synonyms: [chirurgienne, surgeon, neurochirurgien, orthopédiste, urologue, neurochirurgienne]
     classes: [care-staff, latex-gloves, disinfectants, medical-radiation, hand-movements]
     links:
       RG-82: chirurgie orthopédique
@@ -390,7 +455,17 @@ entries:
         - RA-33
         - RA-44
   - label: bloc opératoire
-    synonyms: [IBODE, infirmier de bloc, infirmière de bloc, instrumentiste, operating theatre]
+    synonyms:
+      [
+        IBODE,
+        infirmier de bloc,
+        infirmière de bloc,
+        instrumentiste,
+        operating theatre,
+        aide opératoire,
+        panseur,
+        panseuse,
+      ]
     classes:
       [
         care-staff,
@@ -456,7 +531,7 @@ entries:
         - RA-33
         - RA-44
   - label: sage-femme
-    synonyms: [maternité, maïeuticien, obstétricien, midwife]
+    synonyms: [maternité, maïeuticien, obstétricien, midwife, maïeuticienne, obstétricienne]
     classes: [care-staff, latex-gloves, disinfectants, loads-patients, upper-limb-movements]
     links:
       RG-89: salles d'opération et d'accouchement
@@ -543,6 +618,9 @@ entries:
         kinésithérapie,
         physiotherapist,
         physiothérapeute,
+        rééducateur,
+        aide-kinésithérapeute,
+        rééducatrice,
       ]
     classes: [allied-health-staff, loads-patients, upper-limb-movements]
     links:
@@ -557,13 +635,45 @@ entries:
         - RA-39
         - RA-60
   - label: ergothérapeute
-    synonyms: [psychomotricien, psychomotricienne, occupational therapist]
+    synonyms:
+      [
+        psychomotricien,
+        psychomotricienne,
+        occupational therapist,
+        psychorééducateur,
+        psychorééducatrice,
+      ]
     classes: [allied-health-staff, loads-patients]
   - label: orthophoniste
-    synonyms: [diététicien, diététicienne, psychologue hospitalier, cadre de santé]
+    synonyms:
+      [
+        diététicien,
+        diététicienne,
+        psychologue hospitalier,
+        cadre de santé,
+        logopède,
+        nutritionniste,
+        psychologue clinicien,
+        neuropsychologue,
+      ]
     classes: [allied-health-staff]
   - label: ostéopathe
-    synonyms: [chiropracteur, masseur, masseuse, massage, osteopath]
+    synonyms:
+      [
+        chiropracteur,
+        masseur,
+        masseuse,
+        massage,
+        osteopath,
+        étiopathe,
+        chiropraticien,
+        réflexologue,
+        masseur bien-être,
+        praticien shiatsu,
+        chiropractrice,
+        chiropraticienne,
+        praticienne shiatsu,
+      ]
     classes: [upper-limb-movements]
   - label: pédicure-podologue
     synonyms: [podologue, podiatrist]
@@ -588,13 +698,13 @@ entries:
       tables:
         - RG-80
   - label: opticien
-    synonyms: [opticienne, lunetier, optician]
+    synonyms: [opticienne, lunetier, optician, optométriste, monteur en lunetterie, lunetière]
     classes: [hand-movements]
   - label: audioprothésiste
-    synonyms: [oculariste]
+    synonyms: [oculariste, épithésiste]
     classes: [methyl-methacrylate]
   - label: orthoprothésiste
-    synonyms: [podo-orthésiste, orthésiste]
+    synonyms: [podo-orthésiste, orthésiste, prothésiste-orthopédiste]
     classes:
       [
         methyl-methacrylate,
@@ -613,7 +723,16 @@ entries:
         - RA-39
         - RA-43
   - label: dentiste
-    synonyms: [chirurgien-dentiste, cabinet dentaire, orthodontiste, stomatologue, dentist]
+    synonyms:
+      [
+        chirurgien-dentiste,
+        cabinet dentaire,
+        orthodontiste,
+        stomatologue,
+        dentist,
+        odontologiste,
+        odontologue,
+      ]
     classes:
       [
         outpatient-care-staff,
@@ -705,6 +824,10 @@ entries:
         médecine nucléaire,
         cardiologue interventionnel,
         radiologist,
+        radiothérapeute,
+        dosimétriste,
+        physicien médical,
+        physicienne médicale,
       ]
     classes: [medical-radiation, care-staff]
     main:
@@ -732,7 +855,19 @@ entries:
         - RG-100
         - RA-45
   - label: technicien de laboratoire
-    synonyms: [technicienne de laboratoire, laborantin, laborantine, laboratory technician]
+    synonyms:
+      [
+        technicienne de laboratoire,
+        laborantin,
+        laborantine,
+        laboratory technician,
+        aide de laboratoire,
+        aide-laborantin,
+        agent de laboratoire,
+        technicien de labo,
+        aide-laborantine,
+        technicienne de labo,
+      ]
     classes:
       [
         medical-laboratory,
@@ -792,7 +927,7 @@ entries:
         - RG-45
         - RA-33
   - label: coursier de laboratoire
-    synonyms: [transport de prélèvements]
+    synonyms: [transport de prélèvements, coursière de laboratoire]
     links:
       RG-55: transport avec manipulation de produits pathologiques
   - label: anatomopathologiste
@@ -819,6 +954,8 @@ entries:
         biologie moléculaire,
         biologie cellulaire,
         génie génétique,
+        généticien,
+        généticienne,
       ]
     classes: [laboratory-solvents, formaldehyde-fixation, latex-gloves, enzymes, hand-movements]
     links:
@@ -826,6 +963,8 @@ entries:
       RG-85: laboratoires de génie génétique, de biologie cellulaire
       RA-20: dans les laboratoires
       RA-28bis: dans les laboratoires
+      RG-4: réactif de laboratoire
+      RA-19: réactif de laboratoire
     main:
       tables:
         - RG-6
@@ -867,9 +1006,33 @@ entries:
         assistant de vie,
         assistante de vie aux familles,
         aide à la personne,
+        auxiliaire de vie sociale,
+        assistant de vie dépendance,
+        garde-malade,
+        aide aux personnes âgées,
+        intervenant à domicile,
+        agent à domicile,
+        accompagnant à domicile,
+        technicien de l'intervention sociale et familiale,
+        TISF,
+        travailleuse familiale,
+        ADMR,
+        intervenante à domicile,
+        technicienne de l'intervention sociale et familiale,
       ]
     classes:
-      [home-care-services, loads-patients, upper-limb-movements, cleaning-products, latex-gloves]
+      [
+        home-care-services,
+        loads-patients,
+        upper-limb-movements,
+        cleaning-products,
+        latex-gloves,
+        kneeling,
+      ]
+    links:
+      RG-40: de service ou des services sociaux
+      RG-45: actes de soins, d'hygiène, d'entretien
+      RG-76: services sociaux
     main:
       tables:
         - RG-57
@@ -890,19 +1053,42 @@ entries:
         - RA-39
         - RA-60
   - label: éducateur spécialisé
-    synonyms: [éducatrice spécialisée, moniteur-éducateur, monitrice-éducatrice]
+    synonyms:
+      [
+        éducatrice spécialisée,
+        moniteur-éducateur,
+        monitrice-éducatrice,
+        moniteur d'atelier,
+        éducateur technique,
+      ]
     classes: [childcare]
     links:
       RG-100: structures d'hébergement pour enfants handicapés
       RA-60: hébergement pour adultes et enfants handicapés
+      RG-76: services sociaux
   - label: établissement médico-social
-    synonyms: [foyer d'accueil médicalisé, maison d'accueil spécialisée]
+    synonyms:
+      [
+        foyer d'accueil médicalisé,
+        maison d'accueil spécialisée,
+        institut médico-éducatif,
+        IME,
+        foyer de vie,
+      ]
     classes: [childcare, loads-patients, upper-limb-movements]
     links:
       RG-100: foyers d'accueil médicalisés, maisons d'accueil spécialisé
       RA-60: hébergement pour adultes et enfants handicapés
   - label: assistante sociale
-    synonyms: [assistant social, assistant de service social, travailleur social, social worker]
+    synonyms:
+      [
+        assistant social,
+        assistant de service social,
+        travailleur social,
+        social worker,
+        conseiller en économie sociale et familiale,
+        CESF,
+      ]
     links:
       RG-40: services sociaux
       RG-76: services sociaux
@@ -931,6 +1117,12 @@ entries:
         éducateur de jeunes enfants,
         EJE,
         childcare,
+        auxiliaire de crèche,
+        auxiliaire petite enfance,
+        animateur petite enfance,
+        micro-crèche,
+        multi-accueil,
+        animatrice petite enfance,
       ]
     classes: [childcare, upper-limb-movements, kneeling, cleaning-products]
     main:
@@ -941,7 +1133,20 @@ entries:
         - RA-39
         - RA-53
   - label: assistante maternelle
-    synonyms: [assistant maternel, nourrice, nounou, garde d'enfants, childminder]
+    synonyms:
+      [
+        assistant maternel,
+        nourrice,
+        nounou,
+        garde d'enfants,
+        childminder,
+        baby-sitter,
+        auxiliaire parental,
+        assistant maternel agréé,
+        assmat,
+        auxiliaire parentale,
+        assistante maternelle agréée,
+      ]
     classes: [upper-limb-movements, kneeling]
   - label: ATSEM
     synonyms:
@@ -955,7 +1160,20 @@ entries:
         - RA-53
   - label: agent thermal
     synonyms:
-      [hydrothérapeute, station thermale, thermalisme, thalassothérapie, balnéothérapie, spa]
+      [
+        hydrothérapeute,
+        station thermale,
+        thermalisme,
+        thalassothérapie,
+        balnéothérapie,
+        spa,
+        doucheur,
+        baigneur,
+        hydrothérapie,
+        hydrobalnéologue,
+        doucheuse,
+        baigneuse,
+      ]
     classes: [swimming-pools, upper-limb-movements, disinfectants]
     main:
       tables:
@@ -965,7 +1183,7 @@ entries:
         - RA-15
         - RA-39
   - label: thanatopracteur
-    synonyms: [thanatopractrice, thanatopraxie, embaumeur, embalmer]
+    synonyms: [thanatopractrice, thanatopraxie, embaumeur, embalmer, embaumeuse]
     classes: [mortuary-care, formaldehyde-fixation, loads-funerals, latex-gloves, disinfectants]
     main:
       tables:
@@ -990,10 +1208,21 @@ entries:
         - RA-28
         - RA-33
   - label: agent funéraire
-    synonyms: [pompes funèbres, porteur funéraire, croque-mort, undertaker, agent de crématorium]
+    synonyms:
+      [
+        pompes funèbres,
+        porteur funéraire,
+        croque-mort,
+        undertaker,
+        agent de crématorium,
+        agent de crémation,
+        conducteur de corbillard,
+        porteuse funéraire,
+        conductrice de corbillard,
+      ]
     classes: [mortuary-care, loads-funerals, raised-arms]
   - label: fossoyeur
-    synonyms: [agent de cimetière, gravedigger]
+    synonyms: [agent de cimetière, gravedigger, fossoyeuse]
     classes: [loads-funerals, digging-tools, upper-limb-movements]
   - label: puéricultrice
     synonyms: [puériculteur, pédiatrie, néonatologie]
@@ -1009,5 +1238,16 @@ entries:
         - RA-39
         - RA-44
   - label: médecin généraliste
-    synonyms: [cabinet médical, maison de santé, centre de santé, general practitioner]
+    synonyms:
+      [
+        cabinet médical,
+        maison de santé,
+        centre de santé,
+        general practitioner,
+        omnipraticien,
+        omnipraticienne,
+      ]
     classes: [outpatient-care-staff, latex-gloves]
+  - label: technicien biomédical
+    synonyms: [ingénieur biomédical, maintenance biomédicale, ingénieure biomédicale]
+    classes: [care-service-staff]

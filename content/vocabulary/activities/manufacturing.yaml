@@ -14,6 +14,13 @@ entries:
         ouvrier,
         ouvrière,
         usine,
+        opérateur de fabrication,
+        ouvrier de production,
+        ouvrier à la chaîne,
+        ouvrier qualifié,
+        ouvrière spécialisée,
+        ouvrière qualifiée,
+        agente de fabrication,
       ]
     classes: [upper-limb-movements, loads-manufacturing]
   - label: conducteur de ligne
@@ -25,6 +32,8 @@ entries:
         machine operator,
         pilote de ligne de production,
         conducteur de ligne de production,
+        pilote d'installation,
+        opérateur de ligne,
       ]
     classes: [upper-limb-movements, loads-manufacturing]
   - label: monteur-assembleur
@@ -36,7 +45,21 @@ entries:
         - RA-39
   - label: agent de conditionnement
     synonyms:
-      [conditionneuse, conditionneur, emballeur, emballeuse, emballage, mise en carton, packer]
+      [
+        conditionneuse,
+        conditionneur,
+        emballeur,
+        emballeuse,
+        emballage,
+        mise en carton,
+        packer,
+        empaqueteur,
+        ensacheur,
+        étiqueteur,
+        flaconneur,
+        opérateur de conditionnement,
+        flaconneuse,
+      ]
     classes: [upper-limb-movements, loads-manufacturing, heated-plastics]
     main:
       tables:
@@ -45,7 +68,15 @@ entries:
         - RA-39
         - RA-57bis
   - label: industrie chimique
-    synonyms: [opérateur de la chimie, usine chimique, ouvrier de la chimie, chemical industry]
+    synonyms:
+      [
+        opérateur de la chimie,
+        usine chimique,
+        ouvrier de la chimie,
+        chemical industry,
+        opératrice de la chimie,
+        ouvrière de la chimie,
+      ]
     classes: [laboratory-solvents, amine-hardeners, asbestos-maintenance]
     links:
       RG-2: dans l'industrie chimique
@@ -112,7 +143,16 @@ entries:
         - RA-21
         - RA-48
   - label: raffinerie
-    synonyms: [pétrochimie, raffineur, raffinage du pétrole, industrie pétrolière, refinery]
+    synonyms:
+      [
+        pétrochimie,
+        raffineur,
+        raffinage du pétrole,
+        industrie pétrolière,
+        refinery,
+        consoliste,
+        raffineuse,
+      ]
     classes: [petrol-handling, asbestos-maintenance, noise-compressors]
     links:
       RG-4:
@@ -130,7 +170,7 @@ entries:
         - RG-36bis
         - RG-99
   - label: emplissage de bouteilles de gaz
-    synonyms: [centre emplisseur, installateur GPL]
+    synonyms: [centre emplisseur, installateur GPL, installatrice GPL]
     links:
       RG-99:
         [
@@ -160,7 +200,8 @@ entries:
         - RG-15bis
         - RG-15ter
   - label: fabrication de peintures
-    synonyms: [fabrication d'encres, fabrication de vernis, fabrication de colles]
+    synonyms:
+      [fabrication d'encres, fabrication de vernis, fabrication de colles, coloriste en peinture]
     classes:
       [
         solvent-coatings,
@@ -212,7 +253,7 @@ entries:
       RG-32: fabrication des superphosphates
       RG-39: broyage et ensachage des scories Thomas
   - label: fabrication d'explosifs
-    synonyms: [poudrerie, pyrotechnie, pyrotechnicien, cartoucherie]
+    synonyms: [poudrerie, pyrotechnie, pyrotechnicien, cartoucherie, pyrotechnicienne]
     classes: [noise-explosives]
     links:
       RG-2: amorces au fulminate de mercure
@@ -230,7 +271,7 @@ entries:
     links:
       RG-5: manipulation du phosphore et du sesquisulfure de phosphore
   - label: fabrication de détergents
-    synonyms: [fabrication de lessives, savonnerie]
+    synonyms: [fabrication de lessives, savonnerie, savonnier]
     classes: [cleaning-products]
     links:
       RG-63: fabrication et conditionnement de détergents
@@ -244,6 +285,7 @@ entries:
     synonyms: [production de chlore]
     links:
       RG-2: électrolyse avec cathode de mercure
+      RG-11: manipulation du tétrachlorure de carbone
   - label: fabrication de résines échangeuses d'ions
     synonyms: [chlorométhylation]
     links:
@@ -260,6 +302,7 @@ entries:
         opérateur pharmaceutique,
         laboratoire pharmaceutique,
         pharmaceutical industry,
+        opératrice pharmaceutique,
       ]
     classes: [antibiotics, enzymes, laboratory-solvents, latex-gloves, repeated-gripping]
     links:
@@ -295,13 +338,34 @@ entries:
         - RA-44
         - RA-48
   - label: parfumeur
-    synonyms: [parfumerie]
+    synonyms: [parfumerie, parfumeuse]
     classes: [laboratory-solvents, allergenic-products]
     links:
       RG-65: baume de Pérou
+      RG-4: comme agent d'extraction
+      RA-19: emploi du benzène comme solvant
+    main:
+      tables:
+        - RG-65
+        - RG-84
+        - RA-44
+        - RA-45
+        - RA-48
   - label: plasturgiste
     synonyms:
-      [plasturgie, injection plastique, extrudeur, extrusion, thermoformage, plastics worker]
+      [
+        plasturgie,
+        injection plastique,
+        extrudeur,
+        extrusion,
+        thermoformage,
+        plastics worker,
+        thermoformeur,
+        calandreur,
+        mouleur plastique,
+        rotomouleur,
+        mouleuse plastique,
+      ]
     classes:
       [
         noise-plastics,
@@ -324,7 +388,19 @@ entries:
         - RA-46
   - label: stratifieur
     synonyms:
-      [stratifieuse, stratification, mouleur composites, drapeur, construction nautique, laminator]
+      [
+        stratifieuse,
+        stratification,
+        mouleur composites,
+        drapeur,
+        construction nautique,
+        laminator,
+        gelcoateur,
+        shaper,
+        matériaux composites,
+        mouleuse composites,
+        drapeuse,
+      ]
     classes: [amine-hardeners, cleaning-solvents, sanders, upper-limb-movements]
     links:
       RG-15bis: catalyseurs de polymérisation
@@ -373,7 +449,7 @@ entries:
         - RG-65
         - RG-95
   - label: vulcanisation
-    synonyms: [vulcaniseur, rechapage]
+    synonyms: [vulcaniseur, rechapage, vulcaniseuse]
     classes:
       [
         noise-plastics,
@@ -453,6 +529,10 @@ entries:
         monteuse-câbleuse,
         industrie électronique,
         electronics assembler,
+        dépanneur audiovisuel,
+        réparateur de téléphones,
+        dépanneuse en audiovisuel,
+        réparatrice de téléphones,
       ]
     classes:
       [
@@ -472,16 +552,18 @@ entries:
         - RA-44
         - RA-45
   - label: câbleur d'armoires
+    synonyms: [tableautier, tableautiste]
     classes: [upper-limb-movements]
   - label: microélectronique
-    synonyms: [fabrication de semi-conducteurs, opérateur en salle blanche]
+    synonyms:
+      [fabrication de semi-conducteurs, opérateur en salle blanche, opératrice en salle blanche]
     classes: [hydrofluoric-acid, cleaning-solvents, hand-movements]
     links:
       RG-20: en électronique
       RG-21: emploi des arséniures métalliques
       RG-75: l'industrie métallurgique et l'électronique
   - label: bobinier
-    synonyms: [bobinière, bobinage de moteurs]
+    synonyms: [bobinière, bobinage de moteurs, électrobobinier, électrobobinière]
     classes:
       [
         epoxy-resins,
@@ -509,13 +591,27 @@ entries:
         radioprotectionniste,
         démantèlement nucléaire,
         nuclear worker,
+        décontaminateur,
+        agent de radioprotection,
+        technicien en radioprotection,
+        décontamineuse,
+        technicienne en radioprotection,
       ]
     classes: [industrial-radiation]
   - label: radiologue industriel
     synonyms: [radiographie industrielle, gammagraphie, contrôle non destructif par radiographie]
     classes: [industrial-radiation]
   - label: centrale thermique
-    synonyms: [chaufferie, conducteur de chaudière, centrale électrique, power plant]
+    synonyms:
+      [
+        chaufferie,
+        conducteur de chaudière,
+        centrale électrique,
+        power plant,
+        turbinier,
+        conductrice de chaudière,
+        turbinière,
+      ]
     classes: [asbestos-maintenance, soot-removal, furnace-gases, noise-compressors]
     links:
       RG-21: détartrage des chaudières
@@ -564,6 +660,11 @@ entries:
         flexographie,
         industrie graphique,
         printer,
+        lithographe,
+        offsettiste,
+        margeur,
+        conductrice offset,
+        margeuse,
       ]
     classes: [cleaning-solvents, benzene-coatings, upper-limb-movements, loads-manufacturing]
     links:
@@ -607,30 +708,62 @@ entries:
         - RG-1
         - RA-18
   - label: photograveur
-    synonyms: [photogravure, clicheur]
+    synonyms:
+      [
+        photogravure,
+        clicheur,
+        gravure sur cuivre,
+        chromiste,
+        aquafortiste,
+        taille-doucier,
+        photograveuse,
+        clicheuse,
+      ]
     classes: [cleaning-solvents, acrylate-products]
     links:
       RG-10: clichés pour impression
       RG-10bis: emploi de chromates et bichromates alcalins
       RA-34: ateliers d'imprimerie et de photographie
   - label: relieur
-    synonyms: [relieuse, reliure, massicotier, façonnier d'imprimerie]
+    synonyms:
+      [
+        relieuse,
+        reliure,
+        massicotier,
+        façonnier d'imprimerie,
+        brocheur,
+        massicoteur,
+        agent de façonnage,
+        agent de routage,
+        massicotière,
+        façonnière d'imprimerie,
+        brocheuse,
+        massicoteuse,
+      ]
     classes: [upper-limb-movements, loads-manufacturing]
   - label: reprographe
-    synonyms: [reprographie, tireur de plans]
+    synonyms: [reprographie, tireur de plans, tireuse de plans]
     classes: [allergenic-products]
     links:
       RG-65: sels de diazonium
       RG-66: travaux de reprographie
   - label: laboratoire photographique
-    synonyms: [tireur photo, développement photo, photographe de laboratoire]
+    synonyms: [tireur photo, développement photo, photographe de laboratoire, tireuse photo]
     classes: [allergenic-products]
     links:
       RG-65: hydroquinone
       RG-66: hydroquinone
       RA-34: ateliers d'imprimerie et de photographie
+      RG-10: chromates et bichromates alcalins
+      RG-10bis: emploi de chromates et bichromates alcalins
+    main:
+      tables:
+        - RG-65
+        - RG-66
+        - RA-44
+        - RA-45
   - label: vérificateur d'extincteurs
-    synonyms: [remplissage d'extincteurs]
+    synonyms: [remplissage d'extincteurs, vérificatrice d'extincteurs]
     links:
       RG-11: remplissage et utilisation des extincteurs
       RG-26: remplissage et utilisation des extincteurs
@@ -639,7 +772,13 @@ entries:
     links:
       RG-21: gonflement des ballons avec de l'hydrogène impur
   - label: dépanneur en électroménager
-    synonyms: [réparateur d'électroménager]
+    synonyms:
+      [
+        réparateur d'électroménager,
+        technicien électroménager,
+        dépanneuse en électroménager,
+        technicienne électroménager,
+      ]
     classes: [repeated-gripping, kneeling, loads-delivery, rosin-flux]
     main:
       tables:

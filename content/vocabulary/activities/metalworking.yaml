@@ -30,7 +30,7 @@ entries:
         - RA-47
         - RA-57bis
   - label: sidérurgiste
-    synonyms: [sidérurgie, aciérie, aciériste, haut fourneau, steelworker]
+    synonyms: [sidérurgie, aciérie, aciériste, haut fourneau, steelworker, haut-fourniste]
     classes:
       [
         noise-metalwork,
@@ -60,7 +60,21 @@ entries:
         - RG-44
         - RG-71
   - label: fondeur
-    synonyms: [fondeuse, fonderie, ouvrier de fonderie, foundry worker]
+    synonyms:
+      [
+        fondeuse,
+        fonderie,
+        ouvrier de fonderie,
+        foundry worker,
+        couleur-fondeur,
+        bronzier,
+        coquilleur,
+        poteyeur,
+        ouvrière de fonderie,
+        bronzière,
+        coquilleuse,
+        poteyeuse,
+      ]
     classes:
       [
         silica-foundry,
@@ -90,7 +104,20 @@ entries:
         - RG-57
         - RG-71
   - label: mouleur-noyauteur
-    synonyms: [noyauteur, noyautage, mouleur au sable, décocheur, décochage]
+    synonyms:
+      [
+        noyauteur,
+        noyautage,
+        mouleur au sable,
+        décocheur,
+        décochage,
+        remmouleur,
+        mouleuse-noyauteuse,
+        noyauteuse,
+        mouleuse au sable,
+        décocheuse,
+        remmouleuse,
+      ]
     classes: [silica-foundry, amine-hardeners, upper-limb-movements, loads-manufacturing]
     links:
       RG-16: travaux de moulage et de noyautage
@@ -108,7 +135,7 @@ entries:
         - RG-62
         - RG-74
   - label: moulage sous pression
-    synonyms: [mouleur sous pression]
+    synonyms: [mouleur sous pression, mouleuse sous pression]
     classes: [upper-limb-movements, incandescent-materials]
     links:
       RG-36: huiles de démoulage
@@ -117,7 +144,7 @@ entries:
       tables:
         - RG-42
   - label: ébarbeur
-    synonyms: [ébarbeuse, ébarbage, ébavureur, ébavurage]
+    synonyms: [ébarbeuse, ébarbage, ébavureur, ébavurage, ébavureuse]
     classes: [grinding, upper-limb-movements]
     links:
       RG-25: décochage, ébarbage et dessablage
@@ -153,7 +180,7 @@ entries:
       tables:
         - RG-16bis
   - label: électrolyse de l'aluminium
-    synonyms: [aluminerie, cuviste, brasqueur, brasquage]
+    synonyms: [aluminerie, cuviste, brasqueur, brasquage, brasqueuse]
     links:
       RG-16: fabrication de l'aluminium
       RG-16bis: [fabrication de l'aluminium, réfection de cathodes]
@@ -235,7 +262,7 @@ entries:
         - RG-71
         - RA-47
   - label: lamineur
-    synonyms: [laminoir, laminage]
+    synonyms: [laminoir, laminage, lamineuse]
     classes: [metal-forming-oil, incandescent-materials, loads-manufacturing]
     links:
       RG-42: le laminage
@@ -245,7 +272,7 @@ entries:
         - RG-36
         - RG-42
   - label: tréfileur
-    synonyms: [tréfilerie, tréfilage, câblerie, toronnage]
+    synonyms: [tréfilerie, tréfilage, câblerie, toronnage, tréfileuse]
     classes: [metal-forming-oil, upper-limb-movements, loads-manufacturing]
     links:
       RG-42: ["l'étirage, le tréfilage", "le câblage, le toronnage, le bobinage de fils d'acier"]
@@ -255,7 +282,23 @@ entries:
         - RG-36
         - RG-42
   - label: forgeron
-    synonyms: [forgeronne, forge, forgeage, estampeur, ferronnier, ferronnerie, blacksmith]
+    synonyms:
+      [
+        forgeronne,
+        forge,
+        forgeage,
+        estampeur,
+        ferronnier,
+        ferronnerie,
+        blacksmith,
+        matriceur,
+        étampeur,
+        taillandier,
+        estampeuse,
+        ferronnière,
+        matriceuse,
+        étampeuse,
+      ]
     classes:
       [
         hammering,
@@ -277,7 +320,18 @@ entries:
         - RA-39
         - RA-46
   - label: traitement thermique
-    synonyms: [trempeur, trempe des métaux]
+    synonyms:
+      [
+        trempeur,
+        trempe des métaux,
+        cémenteur,
+        nitrureur,
+        recuiseur,
+        trempeuse,
+        cémenteuse,
+        nitrureuse,
+        recuiseuse,
+      ]
     classes:
       [
         metal-forming-oil,
@@ -292,7 +346,8 @@ entries:
         - RG-36bis
         - RG-71
   - label: chaudronnier
-    synonyms: [chaudronnière, chaudronnerie, chaudronnier-soudeur, boilermaker]
+    synonyms:
+      [chaudronnière, chaudronnerie, chaudronnier-soudeur, boilermaker, chaudronnière-soudeuse]
     classes:
       [
         hammering,
@@ -317,8 +372,25 @@ entries:
         - RA-47
         - RA-57bis
   - label: tôlier
-    synonyms: [tôlière, tôlerie, plieur, ferblantier, dinandier, sheet metal worker]
-    classes: [hammering, grinding, upper-limb-movements, loads-manufacturing]
+    synonyms:
+      [
+        tôlière,
+        tôlerie,
+        plieur,
+        ferblantier,
+        dinandier,
+        sheet metal worker,
+        tôlier-formeur,
+        cintreur,
+        cisailleur,
+        repousseur,
+        ferblantière,
+        dinandière,
+        tôlière-formeuse,
+        cisailleuse,
+        repousseuse,
+      ]
+    classes: [hammering, grinding, upper-limb-movements, loads-manufacturing, asbestos-maintenance]
     main:
       tables:
         - RG-42
@@ -403,7 +475,7 @@ entries:
         - RA-45
         - RA-46
   - label: opérateur sur commande numérique
-    synonyms: [opérateur CN, régleur]
+    synonyms: [opérateur CN, régleur, opératrice sur commande numérique, opératrice CN, régleuse]
     classes:
       [
         cutting-fluids,
@@ -425,7 +497,17 @@ entries:
         - RA-45
         - RA-46
   - label: tourneur
-    synonyms: [tourneuse, fraiseur, fraiseuse, tourneur-fraiseur, aléseur, lathe operator]
+    synonyms:
+      [
+        tourneuse,
+        fraiseur,
+        fraiseuse,
+        tourneur-fraiseur,
+        aléseur,
+        lathe operator,
+        perceur sur métaux,
+        mortaiseur,
+      ]
     classes:
       [
         cutting-fluids,
@@ -486,7 +568,7 @@ entries:
         - RG-70bis
         - RA-29
   - label: outilleur
-    synonyms: [outilleuse, mouliste, ajusteur-outilleur, toolmaker]
+    synonyms: [outilleuse, mouliste, ajusteur-outilleur, toolmaker, ajusteuse-outilleuse]
     classes: [cutting-fluids, carbide-sharpening, grinding, repeated-gripping]
     main:
       tables:
@@ -500,7 +582,15 @@ entries:
         - RA-39
         - RA-46
   - label: ajusteur
-    synonyms: [ajusteuse, ajusteur-monteur, monteur mécanicien, fitter]
+    synonyms:
+      [
+        ajusteuse,
+        ajusteur-monteur,
+        monteur mécanicien,
+        fitter,
+        ajusteuse-monteuse,
+        monteuse mécanicienne,
+      ]
     classes:
       [
         lubricants,
@@ -521,7 +611,16 @@ entries:
         - RA-39
         - RA-46
   - label: emboutisseur
-    synonyms: [emboutissage, opérateur sur presse, découpeur sur presse]
+    synonyms:
+      [
+        emboutissage,
+        opérateur sur presse,
+        découpeur sur presse,
+        poinçonneur,
+        emboutisseuse,
+        opératrice sur presse,
+        découpeuse sur presse,
+      ]
     classes: [upper-limb-movements, loads-manufacturing]
     links:
       RG-36: travaux d'usinage mécanique des métaux
@@ -535,7 +634,7 @@ entries:
         - RA-39
         - RA-46
   - label: polisseur
-    synonyms: [polisseuse, polissage, meuleur, polisher]
+    synonyms: [polisseuse, polissage, meuleur, polisher, brunisseur, aviveur, aviveuse]
     classes: [grinding, upper-limb-movements]
     links:
       RG-25: meulage, polissage, aiguisage effectués à sec
@@ -569,6 +668,12 @@ entries:
         opérateur de traitement de surface,
         électrodéposition,
         electroplater,
+        électroplaste,
+        metteur au bain,
+        anodiseur,
+        opératrice de traitement de surface,
+        metteuse au bain,
+        anodiseuse,
       ]
     classes:
       [chrome-plating, nickel-plating, chlorinated-degreasing, hydrofluoric-acid, cleaning-solvents]
@@ -588,14 +693,14 @@ entries:
     synonyms: [chromeuse, chromage, chromage dur]
     classes: [chrome-plating]
   - label: nickeleur
-    synonyms: [nickelage]
+    synonyms: [nickelage, nickeleuse]
     classes: [nickel-plating]
   - label: cadmiage
-    synonyms: [cadmieur]
+    synonyms: [cadmieur, cadmieuse]
     links:
       RG-61: emploi du cadmium
   - label: métalliseur
-    synonyms: [métallisation, projection thermique, rechargement dur]
+    synonyms: [métallisation, projection thermique, rechargement dur, métalliseuse]
     classes: [cobalt-handling]
     links:
       RG-42: la métallisation
@@ -607,7 +712,23 @@ entries:
         - RG-70bis
         - RA-46
   - label: bijoutier
-    synonyms: [bijoutière, joaillier, joaillière, bijouterie, orfèvre, sertisseur, jeweller]
+    synonyms:
+      [
+        bijoutière,
+        joaillier,
+        joaillière,
+        bijouterie,
+        orfèvre,
+        sertisseur,
+        jeweller,
+        ciseleur,
+        chaîniste,
+        guillocheur,
+        médailleur,
+        ciseleuse,
+        guillocheuse,
+        médailleuse,
+      ]
     classes: [hand-movements, elbow-pressure, cadmium-brazing]
     links:
       RG-37: les oxydes et les sels de nickel
@@ -618,7 +739,7 @@ entries:
         - RG-57
         - RA-39
   - label: doreur
-    synonyms: [doreuse, dorure, argenteur, argenture]
+    synonyms: [doreuse, dorure, argenteur, argenture, argenteuse]
     classes: [hand-movements, cleaning-solvents]
     links:
       RG-2: dorure, argenture, étamage, bronzage, damasquinage
@@ -626,7 +747,18 @@ entries:
       tables:
         - RG-2
   - label: horloger
-    synonyms: [horlogère, horlogerie, micromécanicien, watchmaker]
+    synonyms:
+      [
+        horlogère,
+        horlogerie,
+        micromécanicien,
+        watchmaker,
+        pendulier,
+        rhabilleur,
+        micromécanicienne,
+        pendulière,
+        rhabilleuse,
+      ]
     classes:
       [hand-movements, raised-arms, elbow-pressure, cleaning-solvents, chlorinated-degreasing]
     main:
@@ -663,7 +795,7 @@ entries:
         - RA-47
         - RA-53
   - label: mécanicien auto
-    synonyms: [mécanicien automobile, mécanicienne automobile, car mechanic]
+    synonyms: [mécanicien automobile, mécanicienne automobile, car mechanic, mécanicienne auto]
     classes:
       [
         lubricants,
@@ -721,7 +853,8 @@ entries:
         - RA-47
         - RA-53
   - label: mécanicien poids lourds
-    synonyms: [mécanicien d'engins, diéséliste, hydraulicien]
+    synonyms:
+      [mécanicien d'engins, diéséliste, hydraulicien, mécanicienne poids lourds, hydraulicienne]
     classes:
       [
         lubricants,
@@ -750,7 +883,15 @@ entries:
         - RA-47
         - RA-53
   - label: mécanicien agricole
-    synonyms: [mécanicien de motoculture, réparateur de matériel agricole, machinisme agricole]
+    synonyms:
+      [
+        mécanicien de motoculture,
+        réparateur de matériel agricole,
+        machinisme agricole,
+        mécanicienne agricole,
+        mécanicienne de motoculture,
+        réparatrice de matériel agricole,
+      ]
     classes:
       [
         lubricants,
@@ -783,7 +924,7 @@ entries:
         - RA-46
         - RA-58
   - label: mécanicien moto
-    synonyms: [mécanicien deux-roues]
+    synonyms: [mécanicien deux-roues, motociste, mécanicien motocycles, mécanicienne moto]
     classes:
       [
         lubricants,
@@ -803,14 +944,23 @@ entries:
         - RA-39
         - RA-48
   - label: réparateur de vélos
-    synonyms: [mécanicien cycles]
+    synonyms: [mécanicien cycles, vélociste]
     classes: [lubricants, cleaning-solvents, upper-limb-movements]
     main:
       tables:
         - RG-57
         - RA-39
   - label: carrossier
-    synonyms: [carrossière, carrosserie, carrossier-peintre, débosseleur, panel beater]
+    synonyms:
+      [
+        carrossière,
+        carrosserie,
+        carrossier-peintre,
+        débosseleur,
+        panel beater,
+        carrossière-peintre,
+        débosseleuse,
+      ]
     classes:
       [
         hammering,
@@ -821,6 +971,7 @@ entries:
         solvent-coatings,
         upper-limb-movements,
         kneeling,
+        asbestos-maintenance,
       ]
     main:
       tables:
@@ -861,7 +1012,14 @@ entries:
         - RA-44
         - RA-48
   - label: peintre industriel
-    synonyms: [peintre anticorrosion, peintre aéronautique]
+    synonyms:
+      [
+        peintre anticorrosion,
+        peintre aéronautique,
+        peintre caréneur,
+        peintre industrielle,
+        peintre caréneuse,
+      ]
     classes:
       [
         polyurethane-coatings,
@@ -888,7 +1046,16 @@ entries:
         - RA-44
         - RA-48
   - label: peinture au pistolet
-    synonyms: [pistoleur, cabine de peinture, spray painter]
+    synonyms:
+      [
+        pistoleur,
+        cabine de peinture,
+        spray painter,
+        pistolettage,
+        pistoleteur,
+        pistoleuse,
+        pistoleteuse,
+      ]
     classes:
       [
         polyurethane-coatings,
@@ -914,7 +1081,14 @@ entries:
         - RA-44
         - RA-48
   - label: monteur de pneus
-    synonyms: [monteur en pneumatiques, centre auto, tyre fitter]
+    synonyms:
+      [
+        monteur en pneumatiques,
+        centre auto,
+        tyre fitter,
+        monteuse de pneus,
+        monteuse en pneumatiques,
+      ]
     classes: [impact-wrenches, upper-limb-movements, kneeling, loads-storage]
     main:
       tables:
@@ -925,16 +1099,30 @@ entries:
         - RA-39
         - RA-57bis
   - label: contrôleur technique automobile
-    synonyms: [contrôle technique]
+    synonyms:
+      [
+        contrôle technique,
+        contrôleur technique de véhicules,
+        contrôleuse technique automobile,
+        contrôleuse technique de véhicules,
+      ]
     classes: [engine-exhaust, raised-arms, noise-engines]
   - label: poseur de pare-brise
-    synonyms: [technicien vitrage automobile]
+    synonyms:
+      [technicien vitrage automobile, poseuse de pare-brise, technicienne vitrage automobile]
     classes: [polyurethane-adhesives, upper-limb-movements]
   - label: réparateur de radiateurs
-    synonyms: [radiatoriste, étameur, étamage]
+    synonyms: [radiatoriste, étameur, étamage, réparatrice de radiateurs, étameuse]
     classes: [lead-solder]
   - label: technicien de maintenance
-    synonyms: [technicienne de maintenance, agent de maintenance, maintenance technician]
+    synonyms:
+      [
+        technicienne de maintenance,
+        agent de maintenance,
+        maintenance technician,
+        maintenicien,
+        maintenicienne,
+      ]
     classes:
       [
         lubricants,
@@ -959,7 +1147,8 @@ entries:
         - RA-47
         - RA-47bis
   - label: maintenance industrielle
-    synonyms: [mécanicien industriel, électromécanicien]
+    synonyms:
+      [mécanicien industriel, électromécanicien, mécanicienne industrielle, électromécanicienne]
     classes:
       [
         lubricants,
@@ -984,7 +1173,15 @@ entries:
         - RA-47
         - RA-47bis
   - label: construction automobile
-    synonyms: [industrie automobile, ouvrier automobile, monteur automobile, usine automobile]
+    synonyms:
+      [
+        industrie automobile,
+        ouvrier automobile,
+        monteur automobile,
+        usine automobile,
+        ouvrière automobile,
+        monteuse automobile,
+      ]
     classes:
       [
         upper-limb-movements,
@@ -1003,7 +1200,14 @@ entries:
         - RG-69
         - RG-98
   - label: construction aéronautique
-    synonyms: [aéronautique, ajusteur aéronautique, monteur aéronautique]
+    synonyms:
+      [
+        aéronautique,
+        ajusteur aéronautique,
+        monteur aéronautique,
+        ajusteuse aéronautique,
+        monteuse aéronautique,
+      ]
     classes:
       [
         nailers,
@@ -1091,7 +1295,7 @@ entries:
         - RG-57
         - RG-98
   - label: essayeur de moteurs
-    synonyms: [banc d'essai moteur, motoriste]
+    synonyms: [banc d'essai moteur, motoriste, essayeuse de moteurs]
     classes: [noise-engines, lubricants, petrol-handling, engine-exhaust]
     main:
       tables:
@@ -1105,6 +1309,11 @@ entries:
         démonteur automobile,
         recyclage des métaux,
         scrap dealer,
+        démonteur de véhicules,
+        épaviste,
+        récupératrice de métaux,
+        démonteuse automobile,
+        démonteuse de véhicules,
       ]
     classes:
       [
@@ -1133,7 +1342,7 @@ entries:
       RG-66: triglycidyl isocyanurate
       RA-45: manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits
   - label: galvaniseur
-    synonyms: [galvanisation]
+    synonyms: [galvanisation, galvaniseuse]
     classes: [lead-handling, upper-limb-movements, loads-manufacturing]
     links:
       RG-21: décapage des métaux

@@ -27,7 +27,17 @@ entries:
         - RG-93
         - RG-94
   - label: mineur
-    synonyms: [mineur de fond, galibot, porion, mineworker]
+    synonyms:
+      [
+        mineur de fond,
+        galibot,
+        porion,
+        mineworker,
+        abatteur de mines,
+        boiseur de mine,
+        herscheur,
+        mineuse de fond,
+      ]
     classes:
       [
         underground-mining,
@@ -155,12 +165,21 @@ entries:
         - RG-6
         - RG-25
   - label: orpailleur
-    synonyms: [orpaillage]
+    synonyms: [orpaillage, orpailleuse]
     links:
       RG-2: manipulation du mercure, de ses amalgames
   - label: carrier
     synonyms:
-      [carrière, ouvrier de carrière, gravière, sablière, extraction de granulats, quarry worker]
+      [
+        carrière,
+        ouvrier de carrière,
+        gravière,
+        sablière,
+        extraction de granulats,
+        quarry worker,
+        abatteur de carrière,
+        abatteuse de carrière,
+      ]
     classes:
       [
         silica-extraction,
@@ -183,7 +202,7 @@ entries:
         - RA-46
         - RA-57
   - label: ardoisier
-    synonyms: [ardoisière, fendeur d'ardoise]
+    synonyms: [ardoisière, fendeur d'ardoise, fendeuse d'ardoise]
     classes: [noise-minerals, hammering, repeated-gripping, loads-mining]
     links:
       RG-25: extraction, refente, taillage, lissage et polissage de l'ardoise
@@ -191,7 +210,7 @@ entries:
       tables:
         - RG-25
   - label: boutefeu
-    synonyms: [tir de mines, dynamiteur, préposé au tir]
+    synonyms: [tir de mines, dynamiteur, préposé au tir, préposée au tir]
     classes: [noise-explosives, silica-extraction, jackhammers]
     links:
       RG-13: préparation et manipulation d'explosifs
@@ -203,7 +222,7 @@ entries:
         - RA-46
   - label: cimenterie
     synonyms: [ouvrier de cimenterie, cement plant]
-    classes: [silica-crushing, crushers, loads-manufacturing, asbestos-maintenance]
+    classes: [silica-crushing, crushers, loads-manufacturing, asbestos-maintenance, furnace-gases]
     links:
       RG-8: fabrication, concassage, broyage, ensachage
     main:
@@ -244,7 +263,8 @@ entries:
       RG-30bis: fabrication de matériels de friction
       RG-30ter: fabrication de matériels de friction
   - label: verrier
-    synonyms: [verrière, verrerie, industrie du verre, ouvrier verrier, glassworker]
+    synonyms:
+      [verrière, verrerie, industrie du verre, ouvrier verrier, glassworker, ouvrière verrière]
     classes:
       [
         incandescent-materials,
@@ -299,7 +319,14 @@ entries:
         - RA-18
         - RA-39
   - label: graveur sur verre
-    synonyms: [tailleur de cristal, dépolissage du verre, gravure sur verre]
+    synonyms:
+      [
+        tailleur de cristal,
+        dépolissage du verre,
+        gravure sur verre,
+        graveuse sur verre,
+        tailleuse de cristal,
+      ]
     classes: [hydrofluoric-acid, lead-handling, repeated-gripping, elbow-pressure, grinding]
     main:
       tables:
@@ -317,7 +344,22 @@ entries:
         - RA-18
   - label: céramiste
     synonyms:
-      [potier, potière, poterie, faïencerie, faïencier, porcelainier, industrie céramique, potter]
+      [
+        potier,
+        potière,
+        poterie,
+        faïencerie,
+        faïencier,
+        porcelainier,
+        industrie céramique,
+        potter,
+        santonnier,
+        décorateur sur porcelaine,
+        faïencière,
+        porcelainière,
+        santonnière,
+        décoratrice sur porcelaine,
+      ]
     classes: [silica-ceramics, lead-handling, cobalt-handling, repeated-gripping]
     links:
       RG-25:
@@ -341,7 +383,7 @@ entries:
         - RG-25
         - RA-18
   - label: tuilier
-    synonyms: [briquetier, tuilerie, briqueterie]
+    synonyms: [briquetier, tuilerie, briqueterie, tuilière]
     classes: [silica-ceramics, noise-minerals, loads-manufacturing, upper-limb-movements]
     links:
       RG-30: conduite de four
@@ -371,5 +413,11 @@ entries:
     links:
       RG-25: extraction, de broyage, de conditionnement du talc
   - label: lapidaire
-    synonyms: [diamantaire, tailleur de pierres fines]
+    synonyms: [diamantaire, tailleur de pierres fines, glypticien, glypticienne]
     classes: [silica-stonework, hand-movements, elbow-pressure]
+  - label: géologue
+    synonyms: [hydrogéologue, hydrologue, hydrologiste, géotechnicien, géotechnicienne]
+    classes: [trenches, fieldwork]
+  - label: archéologue
+    synonyms: [paléontologue, fouilles archéologiques]
+    classes: [trenches, kneeling, repeated-gripping]

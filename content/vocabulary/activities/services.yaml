@@ -13,6 +13,14 @@ entries:
         nettoyage,
         propreté,
         cleaner,
+        nettoyeur de locaux,
+        agent de propreté de locaux,
+        entretien des locaux,
+        femme de service,
+        personnel d'entretien,
+        société de nettoyage,
+        entreprise de nettoyage,
+        nettoyeuse de locaux,
       ]
     classes:
       [
@@ -22,6 +30,7 @@ entries:
         disinfectants,
         latex-gloves,
         care-service-staff,
+        cleaning-solvents,
       ]
     main:
       tables:
@@ -46,25 +55,90 @@ entries:
         housekeeper,
         employé familial,
         employée familiale,
+        assistant ménager,
+        assistante ménagère,
+        employé de ménage,
+        employé à domicile,
+        employé au pair,
+        bonne à tout faire,
+        dame de ménage,
+        ménage à domicile,
       ]
     classes: [upper-limb-movements, kneeling, cleaning-products, latex-gloves]
   - label: femme de chambre
-    synonyms: [valet de chambre, gouvernante, employé d'étage, hôtellerie, hôtel, chambermaid]
+    synonyms:
+      [
+        valet de chambre,
+        gouvernante,
+        employé d'étage,
+        hôtellerie,
+        hôtel,
+        chambermaid,
+        équipier d'hôtel,
+        employé d'hôtel,
+        hôtelier,
+        équipière d'hôtel,
+        hôtelière,
+      ]
     classes: [upper-limb-movements, kneeling, cleaning-products, latex-gloves]
   - label: laveur de vitres
     synonyms: [laveuse de vitres, laveur de carreaux, window cleaner]
     classes: [upper-limb-movements, climbing, cleaning-products]
   - label: nettoyeur industriel
-    synonyms: [nettoyage industriel]
+    synonyms:
+      [
+        nettoyage industriel,
+        nettoyeur de trains,
+        nettoyeur d'avions,
+        nettoyage haute pression,
+        nettoyeuse industrielle,
+        nettoyeuse de trains,
+        nettoyeuse d'avions,
+      ]
     classes: [upper-limb-movements, cleaning-products, disinfectants, cleaning-solvents]
   - label: laveur de voitures
-    synonyms: [préparateur automobile, lavage automobile]
+    synonyms:
+      [
+        préparateur automobile,
+        lavage automobile,
+        préparateur de véhicules,
+        laveur auto,
+        nettoyeur de véhicules,
+        préparateur de bateau,
+        laveuse de voitures,
+        préparatrice automobile,
+        préparatrice de véhicules,
+        laveuse auto,
+        nettoyeuse de véhicules,
+        préparatrice de bateau,
+      ]
     classes: [upper-limb-movements, kneeling, cleaning-products, cleaning-solvents]
   - label: gardien d'immeuble
-    synonyms: [gardienne d'immeuble, concierge, employé d'immeuble, caretaker]
+    synonyms:
+      [
+        gardienne d'immeuble,
+        concierge,
+        employé d'immeuble,
+        caretaker,
+        gardien de résidence,
+        gardien HLM,
+      ]
     classes: [upper-limb-movements, climbing, cleaning-products, loads-waste]
   - label: éboueur
-    synonyms: [éboueuse, ripeur, collecte des déchets, ramassage des ordures, refuse collector]
+    synonyms:
+      [
+        éboueuse,
+        ripeur,
+        collecte des déchets,
+        ramassage des ordures,
+        refuse collector,
+        agent de collecte,
+        équipier de collecte,
+        agent de salubrité,
+        ramassage des poubelles,
+        ripeuse,
+        équipière de collecte,
+      ]
     classes: [loads-waste, waste-handling, upper-limb-movements, knee-movements, rodents]
     main:
       tables:
@@ -85,6 +159,18 @@ entries:
         valoriste,
         recyclage,
         waste sorter,
+        opérateur de tri,
+        recycleur,
+        ressourcier,
+        chiffonnier,
+        gardien de déchèterie,
+        agent de déchèterie,
+        trieuse de déchets,
+        opératrice de tri,
+        recycleuse,
+        ressourcière,
+        chiffonnière,
+        gardienne de déchèterie,
       ]
     classes: [loads-waste, waste-handling, upper-limb-movements, rodents]
     links:
@@ -113,7 +199,14 @@ entries:
       RG-30: conduite de four
       RG-66bis: filières de traitement des déchets
   - label: balayeur
-    synonyms: [balayeuse, agent de propreté urbaine, street sweeper]
+    synonyms:
+      [
+        balayeuse,
+        agent de propreté urbaine,
+        street sweeper,
+        agent de nettoiement,
+        nettoyage des rues,
+      ]
     classes: [upper-limb-movements, waste-handling]
   - label: dépollution des sols
     synonyms: [traitement des déchets dangereux]
@@ -134,14 +227,20 @@ entries:
         - RA-5
         - RA-33
   - label: vidangeur
-    synonyms: [hydrocureur, vidange de fosses, curage de canalisations]
+    synonyms: [hydrocureur, vidange de fosses, curage de canalisations, vidangeuse]
     classes: [wastewater, upper-limb-movements]
     links:
       RG-7: travaux effectués dans les égouts
       RG-19: [entretien et vidange des fosses, travaux effectués dans les égouts]
       RA-5: [entretien et vidange des fosses, travaux effectués dans les égouts]
   - label: station d'épuration
-    synonyms: [agent de station d'épuration, traitement des eaux usées]
+    synonyms:
+      [
+        agent de station d'épuration,
+        traitement des eaux usées,
+        opérateur de station d'épuration,
+        opératrice de station d'épuration,
+      ]
     classes: [rodents]
     links:
       RG-19: stations d'épuration
@@ -158,6 +257,10 @@ entries:
         applicateur 3D,
         rat catcher,
         pest controller,
+        technicien hygiéniste,
+        technicienne antinuisibles,
+        applicatrice 3D,
+        technicienne hygiéniste,
       ]
     classes: [rodents, pesticide-use, insecticide-use]
     links:
@@ -174,7 +277,8 @@ entries:
         - RA-56
         - RA-61
   - label: désinsectiseur
-    synonyms: [désinsectisation, démoustication]
+    synonyms:
+      [désinsectisation, démoustication, désinsectisateur, agent anti-vectoriel, désinsectisatrice]
     classes: [pesticide-use, insecticide-use, allergenic-products]
     links:
       RG-26: agent de désinsectisation
@@ -198,6 +302,11 @@ entries:
         shampouineuse,
         hairdresser,
         décoloration des cheveux,
+        visagiste,
+        socio-coiffeur,
+        coloriste capillaire,
+        coloriste,
+        barbière,
       ]
     classes: [upper-limb-movements, latex-gloves]
     links:
@@ -221,7 +330,18 @@ entries:
         - RA-44
         - RA-45
   - label: esthéticienne
-    synonyms: [esthéticien, institut de beauté, esthétique, beautician]
+    synonyms:
+      [
+        esthéticien,
+        institut de beauté,
+        esthétique,
+        beautician,
+        socio-esthéticien,
+        cosméticien,
+        épilation,
+        extension de cils,
+        cosméticienne,
+      ]
     classes:
       [
         upper-limb-movements,
@@ -260,10 +380,10 @@ entries:
         - RA-44
         - RA-45
   - label: tatoueur
-    synonyms: [tatoueuse, tattoo artist]
+    synonyms: [tatoueuse, tattoo artist, perceur corporel, perceuse corporelle]
     classes: [hand-movements, latex-gloves, disinfectants]
   - label: fleuriste
-    synonyms: [jardinerie, florist]
+    synonyms: [jardinerie, florist, bouquetier, art floral]
     classes: [plant-allergens, repeated-gripping, treated-crops]
     links:
       RG-66: [manipulation de gypsophile, pollens et spores]
@@ -276,7 +396,21 @@ entries:
         - RA-44
         - RA-45
   - label: caissier
-    synonyms: [caissière, hôtesse de caisse, hôte de caisse, travail en caisse, péagiste, cashier]
+    synonyms:
+      [
+        caissière,
+        hôtesse de caisse,
+        hôte de caisse,
+        travail en caisse,
+        péagiste,
+        cashier,
+        agent de péage,
+        opérateur de péage,
+        péager,
+        employé de caisse,
+        agent de billetterie,
+        péagère,
+      ]
     classes: [upper-limb-movements]
   - label: employé de libre-service
     synonyms:
@@ -288,10 +422,37 @@ entries:
         chef de rayon,
         employé commercial,
         shelf stacker,
+        rayonniste,
+        rayonneur,
+        gondolier,
+        approvisionneur de rayon,
+        réassortisseur,
+        inventoriste,
+        équipier de magasin,
+        merchandiser,
+        étalagiste,
+        manager de rayon,
+        responsable de rayon,
+        employée commerciale,
+        rayonneuse,
+        gondolière,
+        approvisionneuse de rayon,
+        équipière de magasin,
+        manageuse de rayon,
+        cheffe de rayon,
       ]
     classes: [upper-limb-movements, kneeling, loads-storage]
   - label: grande distribution
-    synonyms: [supermarché, hypermarché, grande surface, commerce de détail, supermarket]
+    synonyms:
+      [
+        supermarché,
+        hypermarché,
+        grande surface,
+        commerce de détail,
+        supermarket,
+        supérette,
+        hard-discount,
+      ]
     classes: [upper-limb-movements, kneeling, loads-storage, forklift-driving]
     main:
       tables:
@@ -317,8 +478,50 @@ entries:
         quincaillier,
         brocanteur,
         marchandiseur,
+        buraliste,
+        débitant de tabac,
+        tabac-presse,
+        kiosquier,
+        marchand de journaux,
+        droguiste,
+        disquaire,
+        mercier,
+        antiquaire,
+        bouquiniste,
+        fripier,
+        crémier,
+        grossiste,
+        marchand ambulant,
+        vendeur ambulant,
+        vendeur sur les marchés,
+        vendeur en habillement,
+        vendeur en bricolage,
+        vendeur en lingerie,
+        vendeur en literie,
+        vendeur en crèmerie,
+        vendeur de chaussures,
+        vendeur de meubles,
+        vendeur d'articles de sport,
+        vendeur de fruits et légumes,
+        parapharmacie,
+        responsable de magasin,
+        gérant de magasin,
+        boutique,
+        employé de commerce,
+        épicière,
+        quincaillière,
+        brocanteuse,
+        marchandiseuse,
+        débitante de tabac,
+        kiosquière,
+        marchande de journaux,
+        fripière,
+        crémière,
+        marchande ambulante,
+        vendeuse ambulante,
+        gérante de magasin,
       ]
-    classes: [upper-limb-movements, loads-storage]
+    classes: [upper-limb-movements, loads-storage, kneeling]
   - label: pompiste
     synonyms: [station-service, distribution de carburant]
     classes: [petrol-handling, engine-exhaust]
@@ -333,8 +536,27 @@ entries:
         assistant commercial,
         dactylo,
         secretary,
+        télésecrétaire,
+        sténodactylo,
+        sténotypiste,
+        sténographe,
+        secrétaire juridique,
+        secrétaire de mairie,
+        secrétaire de direction,
+        assistant de direction,
+        assistant de gestion,
+        assistant juridique,
+        assistant RH,
+        assistant ressources humaines,
+        assistant marketing,
+        administration des ventes,
+        office manager,
+        clerc de notaire,
+        greffier,
+        assistante RH,
+        greffière,
       ]
-    classes: [hand-movements, elbow-pressure]
+    classes: [hand-movements, elbow-pressure, air-conditioned-offices]
   - label: employé de bureau
     synonyms:
       [
@@ -350,11 +572,61 @@ entries:
         aide-comptable,
         juriste,
         agent d'assurance,
+        adjoint administratif,
+        employé administratif,
+        gestionnaire administratif,
+        comptabilité,
+        expert-comptable,
+        facturier,
+        agent de recouvrement,
+        contrôleur de gestion,
+        conseiller bancaire,
+        chargé de clientèle,
+        gestionnaire de sinistres,
+        ressources humaines,
+        rédacteur,
+        traducteur,
+        correcteur,
+        agent de voyages,
+        agent de réservation,
+        billettiste,
+        agent de transit,
+        déclarant en douane,
+        affréteur,
+        agent d'ordonnancement,
+        agent des impôts,
+        agent d'accueil,
+        hôtesse d'accueil,
+        hôte d'accueil,
+        chargé d'accueil,
+        réceptionniste,
+        adjointe administrative,
+        experte-comptable,
+        facturière,
+        contrôleuse de gestion,
+        chargée de clientèle,
+        rédactrice,
+        traductrice,
+        correctrice,
+        déclarante en douane,
+        affréteuse,
+        chargée d'accueil,
       ]
-    classes: [hand-movements, elbow-pressure]
+    classes: [hand-movements, elbow-pressure, air-conditioned-offices]
   - label: opérateur de saisie
-    synonyms: [opératrice de saisie, saisie informatique, claviste, data entry clerk]
-    classes: [hand-movements, elbow-pressure]
+    synonyms:
+      [
+        opératrice de saisie,
+        saisie informatique,
+        claviste,
+        data entry clerk,
+        agent de saisie,
+        transcripteur,
+        codificateur,
+        mécanographe,
+        transcriptrice,
+      ]
+    classes: [hand-movements, elbow-pressure, air-conditioned-offices]
   - label: informaticien
     synonyms:
       [
@@ -365,8 +637,28 @@ entries:
         infographiste,
         dessinateur,
         dessinatrice,
+        programmeur,
+        analyste-programmeur,
+        développeur web,
+        webmaster,
+        webdesigner,
+        designer graphique,
+        illustrateur,
+        dessinateur-projeteur,
+        opérateur PAO,
+        opérateur prépresse,
+        monteur vidéo,
+        cartographe,
+        technicien informatique,
+        ingénieur informatique,
+        programmeuse,
+        analyste-programmeuse,
+        illustratrice,
+        dessinatrice-projeteuse,
+        monteuse vidéo,
+        ingénieure informatique,
       ]
-    classes: [hand-movements, elbow-pressure]
+    classes: [hand-movements, elbow-pressure, air-conditioned-offices]
   - label: téléconseiller
     synonyms:
       [
@@ -378,16 +670,44 @@ entries:
         call centre,
         télévendeur,
         télévendeuse,
+        téléacteur,
+        téléprospecteur,
+        hotliner,
+        permanencier,
+        assistant de régulation médicale,
+        service clients,
+        téléactrice,
+        téléprospectrice,
+        permanencière,
       ]
-    classes: [hand-movements, elbow-pressure]
+    classes: [hand-movements, elbow-pressure, air-conditioned-offices]
   - label: bibliothécaire
-    synonyms: [archiviste, documentaliste, librarian]
+    synonyms:
+      [
+        archiviste,
+        documentaliste,
+        librarian,
+        médiathécaire,
+        ludothécaire,
+        employé aux archives,
+        agent de bibliothèque,
+      ]
     classes: [upper-limb-movements]
   - label: interprète en langue des signes
     classes: [upper-limb-movements]
   - label: pompier
     synonyms:
-      [sapeur-pompier, pompière, soldat du feu, SDIS, lutte contre les incendies, firefighter]
+      [
+        sapeur-pompier,
+        pompière,
+        soldat du feu,
+        SDIS,
+        lutte contre les incendies,
+        firefighter,
+        pompier volontaire,
+        sapeuse-pompière,
+        soldate du feu,
+      ]
     classes: [emergency-services, loads-stretchers, furnace-gases]
     links:
       RG-16bis: lutte contre les incendies
@@ -403,32 +723,91 @@ entries:
         - RG-45
         - RG-98
   - label: secouriste
-    synonyms: [sauveteur, sauveteuse, sécurité civile, rescuer]
+    synonyms:
+      [sauveteur, sauveteuse, sécurité civile, rescuer, pisteur secouriste, pisteuse secouriste]
     classes: [emergency-services, loads-stretchers]
     links:
       RG-19: de secours et de sauvetage en milieu aquatique naturel
       RG-30: sauvetage et déblaiement lors des effondrements de constructions
       RG-100: transport et d'accompagnement des malades
   - label: policier
-    synonyms: [policière, police, gendarme, gardien de la paix, police officer]
+    synonyms:
+      [
+        policière,
+        police,
+        gendarme,
+        gardien de la paix,
+        police officer,
+        policier municipal,
+        officier de police,
+        agent de police,
+        CRS,
+        gendarmerie,
+        gardienne de la paix,
+        policière municipale,
+        officière de police,
+      ]
     classes: [emergency-services, noise-explosives]
     main:
       tables:
         - RG-45
   - label: surveillant pénitentiaire
-    synonyms: [surveillante pénitentiaire, gardien de prison, prison, prison officer]
+    synonyms:
+      [
+        surveillante pénitentiaire,
+        gardien de prison,
+        prison,
+        prison officer,
+        agent pénitentiaire,
+        surveillant de prison,
+        gardienne de prison,
+      ]
     classes: [emergency-services]
   - label: militaire
-    synonyms: [soldat, armée, artilleur, démineur, artificier]
+    synonyms:
+      [
+        soldat,
+        armée,
+        artilleur,
+        démineur,
+        artificier,
+        légionnaire,
+        fantassin,
+        soldate,
+        artilleuse,
+        démineuse,
+        artificière,
+      ]
     classes: [noise-explosives]
   - label: moniteur de tir
-    synonyms: [stand de tir, armurier]
+    synonyms: [stand de tir, armurier, monitrice de tir, armurière]
     classes: [noise-explosives, lead-handling]
   - label: gardien de parking
-    synonyms: [parking souterrain]
+    synonyms:
+      [
+        parking souterrain,
+        agent de parking,
+        voiturier,
+        agent de stationnement,
+        gardienne de parking,
+        voiturière,
+      ]
     classes: [engine-exhaust]
   - label: maître-nageur
-    synonyms: [maître-nageuse, piscine, MNS, surveillant de baignade, lifeguard]
+    synonyms:
+      [
+        maître-nageuse,
+        piscine,
+        MNS,
+        surveillant de baignade,
+        lifeguard,
+        chef de bassin,
+        surveillant de piscine,
+        surveillant d'espaces aquatiques,
+        professeur de natation,
+        maîtresse-nageuse,
+        professeure de natation,
+      ]
     classes: [swimming-pools]
     links:
       RG-19: surveillance des parcs aquatiques
@@ -440,7 +819,7 @@ entries:
         - RA-15
         - RA-45
   - label: pisciniste
-    synonyms: [agent de piscine, entretien de piscines, piscinier]
+    synonyms: [agent de piscine, entretien de piscines, piscinier, piscinière]
     classes: [swimming-pools, cleaning-products]
     links:
       RG-40: [travaux d'entretien des piscines et aquarium, travaux en milieu aquatique]
@@ -460,12 +839,23 @@ entries:
       RG-40: travaux d'entretien des piscines et aquarium
       RA-16: travaux en milieu aquatique
   - label: moniteur de canoë-kayak
-    synonyms: [moniteur de canyoning, moniteur de rafting, base nautique]
+    synonyms:
+      [
+        moniteur de canyoning,
+        moniteur de rafting,
+        base nautique,
+        moniteur d'aviron,
+        guide de rivière,
+        monitrice de canoë-kayak,
+        monitrice de canyoning,
+        monitrice de rafting,
+        monitrice d'aviron,
+      ]
     classes: [aquatic-environments]
     links:
       RG-19: encadrement d'activité en milieu aquatique naturel
   - label: scaphandrier
-    synonyms: [plongeur, plongeuse, moniteur de plongée, diver]
+    synonyms: [plongeur, plongeuse, moniteur de plongée, diver, scaphandrière, monitrice de plongée]
     classes: [aquatic-environments]
     links:
       RG-19: activités nautiques, halieutiques, subaquatiques
@@ -484,6 +874,24 @@ entries:
         éducateur sportif,
         coach sportif,
         professeur de fitness,
+        entraîneur sportif,
+        animateur sportif,
+        préparateur physique,
+        professeur de sport,
+        moniteur de sport,
+        professeur de tennis,
+        handballeur,
+        volleyeur,
+        gymnaste,
+        joueur de football,
+        joueur de tennis,
+        professeure de fitness,
+        entraîneuse sportive,
+        animatrice sportive,
+        professeure de sport,
+        professeure de tennis,
+        joueuse de football,
+        joueuse de tennis,
       ]
     classes: [upper-limb-movements, knee-movements, tiptoe-posture]
     links:
@@ -493,20 +901,78 @@ entries:
         - RG-57
         - RA-39
   - label: danseur
-    synonyms: [danseuse, professeur de danse, dancer]
+    synonyms:
+      [
+        danseuse,
+        professeur de danse,
+        dancer,
+        chorégraphe,
+        ballerine,
+        maître de ballet,
+        professeure de danse,
+        maîtresse de ballet,
+      ]
     classes: [knee-movements, tiptoe-posture]
   - label: musicien
-    synonyms: [musicienne, pianiste, violoniste, guitariste, musician]
+    synonyms:
+      [
+        musicienne,
+        pianiste,
+        violoniste,
+        guitariste,
+        musician,
+        concertiste,
+        violoncelliste,
+        flûtiste,
+        harpiste,
+        percussionniste,
+        professeur de musique,
+        professeure de musique,
+      ]
     classes: [upper-limb-movements]
   - label: technicien du son
-    synonyms: [ingénieur du son, sonorisateur, acousticien, sound engineer]
+    synonyms:
+      [
+        ingénieur du son,
+        sonorisateur,
+        acousticien,
+        sound engineer,
+        régisseur du son,
+        ingénieure du son,
+        sonorisatrice,
+        acousticienne,
+        régisseuse du son,
+      ]
     links:
       RG-42: essais ou de réparation des dispositifs d'émission sonore
   - label: machiniste de spectacle
-    synonyms: [technicien de plateau, monteur de stands, éclairagiste]
+    synonyms:
+      [
+        technicien de plateau,
+        monteur de stands,
+        éclairagiste,
+        accessoiriste,
+        régisseur lumière,
+        régisseur de scène,
+        monteur de décors,
+        monteur de chapiteaux,
+        afficheur,
+        colleur d'affiches,
+        régisseuse lumière,
+        régisseuse de scène,
+        afficheuse,
+        colleuse d'affiches,
+      ]
     classes: [upper-limb-movements, climbing]
   - label: restaurateur de tableaux
-    synonyms: [restauratrice de tableaux, artiste peintre]
+    synonyms:
+      [
+        restauratrice de tableaux,
+        artiste peintre,
+        fresquiste,
+        artiste plasticien,
+        artiste plasticienne,
+      ]
     classes: [solvent-coatings, lead-handling, upper-limb-movements]
     links:
       RG-65: essence de térébenthine

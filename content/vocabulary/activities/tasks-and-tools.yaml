@@ -53,6 +53,8 @@ entries:
         travail à la chaîne,
         cadence élevée,
         repetitive movements,
+        mêmes gestes,
+        travail cadencé,
       ]
     classes: [upper-limb-movements]
   - label: postures pénibles
@@ -156,6 +158,8 @@ entries:
         bouchardeuse,
         jackhammer,
         fouloir,
+        dérouilleur à aiguilles,
+        marteau démolisseur,
       ]
     classes: [jackhammers, repeated-gripping]
     main:
@@ -172,10 +176,11 @@ entries:
         - RG-69
         - RA-29
   - label: clé à choc
-    synonyms: [boulonneuse, impact wrench]
+    synonyms: [boulonneuse, impact wrench, visseuse à choc]
     classes: [impact-wrenches]
   - label: meuleuse
-    synonyms: [disqueuse, meulage, ébarbeuse portative, polisseuse portative, angle grinder]
+    synonyms:
+      [disqueuse, meulage, ébarbeuse portative, polisseuse portative, angle grinder, lustreuse]
     classes: [grinding]
   - label: ponceuse
     synonyms: [sander]
@@ -187,7 +192,7 @@ entries:
         - RG-69
         - RA-29
   - label: scie sauteuse
-    synonyms: [jigsaw]
+    synonyms: [jigsaw, scie sabre]
     classes: [sanders]
   - label: ponçage
     synonyms: [ponceur, sanding]
@@ -299,20 +304,35 @@ entries:
         tombereau,
         dumper,
         excavator,
+        rouleau compresseur,
+        pelle hydraulique,
+        scraper,
+        chariot télescopique,
+        Manitou,
       ]
     classes: [earthmoving-machines]
   - label: chariot élévateur
     synonyms: [transpalette autoporté, gerbeur autoporté, Fenwick, forklift]
     classes: [forklift-driving]
   - label: tracteur
-    synonyms: [conduite de tracteur, engins agricoles, moissonneuse-batteuse, ensileuse, tractor]
+    synonyms:
+      [
+        conduite de tracteur,
+        engins agricoles,
+        moissonneuse-batteuse,
+        ensileuse,
+        tractor,
+        enjambeur,
+        machine à vendanger,
+      ]
     classes: [tractor-driving, noise-farm-machinery]
     main:
       tables:
         - RG-97
         - RA-57
   - label: conduite de poids lourd
-    synonyms: [camion, poids lourd, semi-remorque, conduite de camion]
+    synonyms:
+      [camion, poids lourd, semi-remorque, conduite de camion, camion toupie, tracteur de parc]
     classes: [truck-driving]
   - label: sulky
     links:
@@ -383,14 +403,14 @@ entries:
       tables:
         - RG-44
   - label: brasage
-    synonyms: [brasure, braseur]
+    synonyms: [brasure, braseur, braseuse]
     classes: [cadmium-brazing, lead-solder, rosin-flux]
   - label: brasage tendre
     synonyms: [soudure à l'étain, fer à souder, soldering]
     classes: [lead-solder, rosin-flux]
   - label: oxycoupage
-    synonyms: [chalumeau, oxycoupeur, chalumiste, découpage au chalumeau]
-    classes: [lead-paint, cadmium-brazing, incandescent-materials]
+    synonyms: [chalumeau, oxycoupeur, chalumiste, découpage au chalumeau, oxycoupeuse]
+    classes: [lead-paint, cadmium-brazing, incandescent-materials, asbestos-heat-protection]
     links:
       RG-44: fumées, contenant des particules de fer
   - label: thermosoudage
@@ -401,7 +421,7 @@ entries:
     links:
       RG-42: soudage et d'usinage par ultrasons
   - label: dégraissage
-    synonyms: [dégraisseur, dégraissage des métaux, nettoyage de pièces, degreasing]
+    synonyms: [dégraisseur, dégraissage des métaux, nettoyage de pièces, degreasing, dégraisseuse]
     classes: [chlorinated-degreasing, cleaning-solvents]
     links:
       RG-4: de nettoyage
@@ -418,7 +438,7 @@ entries:
         - RA-21
         - RA-48
   - label: décapage de peintures
-    synonyms: [décapeur de meubles, grattage de peintures, paint stripping]
+    synonyms: [décapeur de meubles, grattage de peintures, paint stripping, décapeuse de meubles]
     classes: [lead-paint, cleaning-solvents]
     links:
       RG-4bis: comme décapants
@@ -459,7 +479,7 @@ entries:
         - RA-45
         - RA-48
   - label: vidange de moteurs
-    synonyms: [graissage, graisseur, lubrification]
+    synonyms: [graissage, graisseur, lubrification, graisseuse]
     classes: [lubricants, used-engine-oil]
   - label: paraffinage
     synonyms: [pulvérisation d'huile]
@@ -474,7 +494,7 @@ entries:
       RG-4bis: travaux en citerne
       RA-19: travaux en citerne
   - label: désinfection
-    synonyms: [désinfecteur, agent de désinfection, disinfection]
+    synonyms: [désinfecteur, agent de désinfection, disinfection, désinfectrice]
     classes: [disinfectants, formaldehyde-disinfection]
     main:
       tables:

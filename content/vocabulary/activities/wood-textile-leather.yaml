@@ -2,7 +2,8 @@
 
 entries:
   - label: menuisier
-    synonyms: [menuisière, joiner]
+    synonyms:
+      [menuisière, joiner, escaliéteur, monteur en agencement, escaliéteuse, monteuse en agencement]
     classes:
       [
         wood-dust,
@@ -33,7 +34,7 @@ entries:
         - RA-53
         - RA-57bis
   - label: menuiserie
-    synonyms: [menuisier poseur, agenceur]
+    synonyms: [menuisier poseur, agenceur, menuisière poseuse, agenceuse]
     classes:
       [
         wood-dust,
@@ -75,6 +76,13 @@ entries:
         fabrication de meubles,
         ameublement,
         cabinetmaker,
+        chaisier,
+        placagiste,
+        tabletier,
+        restauratrice de meubles,
+        marqueteuse,
+        chaisière,
+        tabletière,
       ]
     classes:
       [
@@ -104,7 +112,7 @@ entries:
         - RA-46
         - RA-48
   - label: scieur
-    synonyms: [scieuse, scierie, ouvrier de scierie, sawmill, déligneur]
+    synonyms: [scieuse, scierie, ouvrier de scierie, sawmill, déligneur, déligneuse]
     classes:
       [
         wood-dust,
@@ -131,14 +139,43 @@ entries:
         - RA-46
         - RA-57bis
   - label: toupilleur
-    synonyms: [opérateur sur machines à bois, tourneur sur bois, sculpteur sur bois, woodworker]
+    synonyms:
+      [
+        opérateur sur machines à bois,
+        tourneur sur bois,
+        sculpteur sur bois,
+        woodworker,
+        sabotier,
+        boisselier,
+        chantourneur,
+        charron,
+        toupilleuse,
+        opératrice sur machines à bois,
+        tourneuse sur bois,
+        sculptrice sur bois,
+        sabotière,
+        boisselière,
+        chantourneuse,
+        charronne,
+      ]
     classes: [wood-dust, noise-woodworking, repeated-gripping]
     main:
       tables:
         - RG-47
         - RA-36
   - label: tonnelier
-    synonyms: [tonnelière, tonnellerie, merrandier, cooper]
+    synonyms:
+      [
+        tonnelière,
+        tonnellerie,
+        merrandier,
+        cooper,
+        foudrier,
+        mérandier,
+        merrandière,
+        foudrière,
+        mérandière,
+      ]
     classes: [wood-dust, noise-woodworking, hammering, upper-limb-movements, loads-manufacturing]
     main:
       tables:
@@ -151,7 +188,7 @@ entries:
         - RA-39
         - RA-46
   - label: luthier
-    synonyms: [luthière, facteur d'instruments]
+    synonyms: [luthière, facteur d'instruments, archetier, archetière]
     classes: [wood-dust, solvent-coatings, hand-movements]
     main:
       tables:
@@ -160,7 +197,14 @@ entries:
         - RA-36
         - RA-39
   - label: fabricant de palettes
-    synonyms: [caisserie, réparateur de palettes, palettier]
+    synonyms:
+      [
+        caisserie,
+        réparateur de palettes,
+        palettier,
+        fabricante de palettes,
+        réparatrice de palettes,
+      ]
     classes: [wood-dust, noise-woodworking, nailers, upper-limb-movements, loads-manufacturing]
     main:
       tables:
@@ -206,7 +250,7 @@ entries:
         - RA-39
         - RA-46
   - label: vernisseur
-    synonyms: [vernisseuse, laqueur, vernissage, laquage]
+    synonyms: [vernisseuse, laqueur, vernissage, laquage, laqueuse]
     classes:
       [
         solvent-coatings,
@@ -250,7 +294,7 @@ entries:
         - RA-59
         - RA-61
   - label: tapissier
-    synonyms: [tapissière, tapissier d'ameublement, matelassier, upholsterer]
+    synonyms: [tapissière, tapissier d'ameublement, matelassier, upholsterer, matelassière]
     classes: [upper-limb-movements, nailers, solvent-coatings]
     links:
       RG-66: emploi de plumes et de duvets
@@ -259,7 +303,19 @@ entries:
         - RG-57
         - RA-39
   - label: vannier
-    synonyms: [vannière, vannerie, rempailleur]
+    synonyms:
+      [
+        vannière,
+        vannerie,
+        rempailleur,
+        canneur,
+        rotinier,
+        osiériculteur,
+        rempailleuse,
+        canneuse,
+        rotinière,
+        osiéricultrice,
+      ]
     classes: [repeated-gripping]
   - label: bouchonnier
     synonyms: [bouchonnerie, travail du liège]
@@ -285,7 +341,22 @@ entries:
         - RA-45
         - RA-54
   - label: fileur
-    synonyms: [fileuse, filature, cardeur, cardeuse, bobineuse, ourdisseur, spinner]
+    synonyms:
+      [
+        fileuse,
+        filature,
+        cardeur,
+        cardeuse,
+        bobineuse,
+        ourdisseur,
+        spinner,
+        retordeur,
+        moulinier,
+        bobineur,
+        ourdisseuse,
+        retordeuse,
+        moulinière,
+      ]
     classes: [plant-fibre-dust, upper-limb-movements]
     links:
       RG-36: huiles d'ensimage de fibres textiles
@@ -299,7 +370,24 @@ entries:
         - RA-45
   - label: tisserand
     synonyms:
-      [tisserande, tisseur, tisseuse, tissage, métier à tisser, weaver, tulliste, passementier]
+      [
+        tisserande,
+        tisseur,
+        tisseuse,
+        tissage,
+        métier à tisser,
+        weaver,
+        tulliste,
+        passementier,
+        rubanier,
+        racheliste,
+        noueur de chaîne,
+        gareur,
+        passementière,
+        rubanière,
+        noueuse de chaîne,
+        gareuse,
+      ]
     classes: [upper-limb-movements]
     links:
       RG-42: tissage sur métiers ou machines à tisser
@@ -314,7 +402,8 @@ entries:
         - RG-90
         - RA-54
   - label: teinturier
-    synonyms: [teinturière, teinture textile, ennoblisseur, ennoblissement textile, dyer]
+    synonyms:
+      [teinturière, teinture textile, ennoblisseur, ennoblissement textile, dyer, mordançage]
     classes: [industrial-dyes, upper-limb-movements]
     links:
       RG-10: mordants en teinture
@@ -345,11 +434,42 @@ entries:
         machine à coudre,
         dressmaker,
         brodeur,
-        modiste,
         confectionneur,
         confectionneuse,
         coupeur en confection,
         retoucheur,
+        tailleur de vêtements,
+        modéliste,
+        patronnier,
+        corsetier,
+        giletier,
+        culottier,
+        apiéceur,
+        surjeteur,
+        ourleur,
+        remailleur,
+        stoppeur,
+        raccommodeur,
+        tricoteur,
+        dentelier,
+        lissier,
+        bonnetier,
+        ramendeur,
+        voilerie,
+        industrie de l'habillement,
+        patronnière,
+        corsetière,
+        giletière,
+        culottière,
+        apiéceuse,
+        surjeteuse,
+        ourleuse,
+        remailleuse,
+        stoppeuse,
+        raccommodeuse,
+        tricoteuse,
+        lissière,
+        ramendeuse,
       ]
     classes: [upper-limb-movements]
   - label: pressing
@@ -363,6 +483,7 @@ entries:
         dry cleaner,
         teinturier,
         teinturière,
+        détacheuse,
       ]
     classes: [cleaning-solvents, upper-limb-movements]
     links:
@@ -387,6 +508,8 @@ entries:
         buandier,
         laverie,
         laundry worker,
+        lavandier,
+        linger,
       ]
     classes: [upper-limb-movements, cleaning-products, enzymes, care-service-staff, hospital-linen]
     links:
@@ -401,10 +524,25 @@ entries:
         - RA-44
         - RA-45
   - label: repasseur
-    synonyms: [repasseuse, repassage]
+    synonyms: [repasseuse, repassage, presseur, presseuse]
     classes: [upper-limb-movements]
   - label: tanneur
-    synonyms: [tanneuse, tannerie, tannage, mégissier, mégisserie, corroyeur, tanner]
+    synonyms:
+      [
+        tanneuse,
+        tannerie,
+        tannage,
+        mégissier,
+        mégisserie,
+        corroyeur,
+        tanner,
+        palissonneur,
+        chagrineur,
+        mégissière,
+        corroyeuse,
+        palissonneuse,
+        chagrineuse,
+      ]
     classes: [raw-hides, industrial-dyes, upper-limb-movements, loads-manufacturing]
     links:
       RG-10: tannage au chrome
@@ -415,6 +553,8 @@ entries:
       RA-28: traitement des peaux
       RA-28bis: traitement des peaux
       RA-34: traitement des peaux
+      RG-24: caprins, ovins, bovins, porcins, avec leurs produits
+      RA-6: caprins, ovins, bovins, porcins, de leurs produits
     main:
       tables:
         - RG-10
@@ -428,7 +568,8 @@ entries:
         - RA-34
         - RA-39
   - label: cordonnier
-    synonyms: [cordonnière, cordonnerie, bottier, industrie de la chaussure, shoemaker]
+    synonyms:
+      [cordonnière, cordonnerie, bottier, industrie de la chaussure, shoemaker, chausseur, bottière]
     classes:
       [
         hexane-adhesives,
@@ -462,6 +603,18 @@ entries:
         bourrelier,
         gantier,
         leather worker,
+        gainier,
+        malletier,
+        ceinturier,
+        harnacheur,
+        sellière,
+        sellière-garnisseuse,
+        bourrelière,
+        gantière,
+        gainière,
+        malletière,
+        ceinturière,
+        harnacheuse,
       ]
     classes: [hexane-adhesives, solvent-coatings, hammering, upper-limb-movements]
     main:
@@ -473,7 +626,18 @@ entries:
         - RA-41
         - RA-48
   - label: fourreur
-    synonyms: [pelletier, pelleterie, chapelier, feutrier, furrier]
+    synonyms:
+      [
+        pelletier,
+        pelleterie,
+        chapelier,
+        feutrier,
+        furrier,
+        chapellerie,
+        fourreuse,
+        chapelière,
+        feutrière,
+      ]
     classes: [furs, hand-movements]
     links:
       RG-2: feutrage des poils sécrétés
@@ -502,12 +666,12 @@ entries:
         - RA-28
         - RA-45
   - label: plumassier
-    synonyms: [plumassière, fabrication de couettes]
+    synonyms: [plumassière, fabrication de couettes, plumasserie]
     classes: [birds]
     links:
       RG-66: emploi de plumes et de duvets
   - label: trieur de laine
-    synonyms: [lavage de la laine, délainage]
+    synonyms: [lavage de la laine, délainage, délaineur, trieuse de laine, délaineuse]
     classes: [ruminants]
     links:
       RG-18:
@@ -523,7 +687,7 @@ entries:
         ]
       RA-51: traitement de suints
   - label: industrie du bois
-    synonyms: [ouvrier du bois, métiers du bois]
+    synonyms: [ouvrier du bois, métiers du bois, ouvrière du bois]
     classes:
       [
         wood-dust,
@@ -546,3 +710,8 @@ entries:
         - RA-39
         - RA-46
         - RA-57bis
+  - label: costumier
+    synonyms: [costumière, modiste, haute couture]
+    classes: [upper-limb-movements]
+    links:
+      RG-66: [fourrures et feutres naturels, plumes et de duvets]

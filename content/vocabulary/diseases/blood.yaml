@@ -97,7 +97,14 @@ entries:
     links: { RG-4: Leucémies aiguës, RA-19: Leucémies aiguës }
   - label: leucémie aiguë myéloïde
     synonyms:
-      [LMA, leucémie myéloïde aiguë, leucémie aiguë myéloblastique, AML, acute myeloid leukaemia]
+      [
+        LMA,
+        leucémie myéloïde aiguë,
+        leucémie aiguë myéloblastique,
+        AML,
+        acute myeloid leukaemia,
+        leucémie aiguë promyélocytaire,
+      ]
     classes: [leukaemias-of-any-type]
     links: { RG-4: Leucémies aiguës myéloblastique, RA-19: Leucémies aiguës myéloblastiques }
   - label: LAM
@@ -137,13 +144,22 @@ entries:
     synonyms: [essential thrombocythaemia]
     classes: [myeloproliferative-neoplasms]
   - label: myélofibrose primitive
-    synonyms: [myélofibrose, primary myelofibrosis]
+    synonyms: [myélofibrose, primary myelofibrosis, splénomégalie myéloïde]
     classes: [myeloproliferative-neoplasms]
   - label: lymphome
-    synonyms: [cancer des ganglions, cancer du système lymphatique, lymphoma]
+    synonyms: [cancer des ganglions, cancer du système lymphatique, lymphoma, cancer de la lymphe]
     classes: [non-hodgkin-lymphomas]
   - label: lymphome non hodgkinien
-    synonyms: [LNH, LMNH, lymphome malin non hodgkinien, non-Hodgkin lymphoma]
+    synonyms:
+      [
+        LNH,
+        LMNH,
+        lymphome malin non hodgkinien,
+        non-Hodgkin lymphoma,
+        lymphome de Burkitt,
+        lymphome cutané,
+        mycosis fongoïde,
+      ]
     links: { RA-59: Lymphome malin non hodgkinien }
   - label: lymphome folliculaire
     synonyms: [follicular lymphoma]
@@ -155,7 +171,7 @@ entries:
     synonyms: [lymphome à cellules du manteau, mantle cell lymphoma]
     classes: [non-hodgkin-lymphomas]
   - label: lymphome de la zone marginale
-    synonyms: [marginal zone lymphoma]
+    synonyms: [marginal zone lymphoma, lymphome du MALT]
     classes: [non-hodgkin-lymphomas]
   - label: maladie de Waldenström
     synonyms:

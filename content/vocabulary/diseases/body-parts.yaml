@@ -93,7 +93,7 @@ entries:
       label: 'genou : affections liées aux gestes et postures'
       tables: [RG-57, RG-79, RA-39, RA-53]
   - label: mal au genou
-    synonyms: [douleur au genou, gonalgie, knee pain]
+    synonyms: [douleur au genou, gonalgie, knee pain, genou gonflé, genou abîmé, genou usé]
     classes: [meniscus-lesions]
     links: { RG-57: Genou, RA-39: Genou }
   - label: jambe

@@ -181,10 +181,18 @@ entries:
     synonyms: [CBPC, carcinome bronchique à petites cellules, small cell lung cancer]
     classes: [lung-cancers]
   - label: cancer du poumon non à petites cellules
-    synonyms: [CBNPC, CPNPC, NSCLC]
+    synonyms: [CBNPC, CPNPC, NSCLC, carcinome bronchique à grandes cellules]
     classes: [lung-cancers]
   - label: mésothéliome
-    synonyms: [mésothéliome pleural, mésothéliome malin, mesothelioma]
+    synonyms:
+      [
+        mésothéliome pleural,
+        mésothéliome malin,
+        mesothelioma,
+        mésothéliome épithélioïde,
+        mésothéliome sarcomatoïde,
+        mésothéliome biphasique,
+      ]
     links: { RG-30: Mésothéliome malin primitif, RA-47: Mésothéliome malin primitif }
   - label: cancer de la plèvre
     synonyms: [tumeur pleurale, tumeur de la plèvre, cancer pleural, pleural cancer]
@@ -214,6 +222,7 @@ entries:
         cancer urothélial,
         carcinome à cellules transitionnelles,
         urothelial carcinoma,
+        carcinome in situ de la vessie,
       ]
     classes: [urinary-tract-cancers]
   - label: cancer des voies urinaires
@@ -227,7 +236,14 @@ entries:
       ]
     classes: [urinary-tract-cancers]
   - label: polype de la vessie
-    synonyms: [polype vésical, tumeur papillaire de la vessie, bladder polyp]
+    synonyms:
+      [
+        polype vésical,
+        tumeur papillaire de la vessie,
+        bladder polyp,
+        papillome de la vessie,
+        tumeur bénigne de la vessie,
+      ]
     links:
       RG-15ter: "Tumeur primitive de l'épithélium urinaire (vessie, voies excrétrices supérieures)"
       RG-16bis: "Tumeur primitive de l'épithélium urinaire (vessie, voies excrétrices supérieures)"

@@ -76,7 +76,7 @@ classes:
 
 entries:
   - label: surdité
-    synonyms: [surdité de perception, surdité neurosensorielle, deafness]
+    synonyms: [surdité de perception, surdité neurosensorielle, deafness, surdité partielle]
     classes: [hearing-loss]
     main:
       label: surdité de perception provoquée par les bruits lésionnels
@@ -89,6 +89,7 @@ entries:
         atteinte auditive,
         lésion cochléaire,
         hearing impairment,
+        scotome auditif,
       ]
     classes: [hearing-loss]
     main:
@@ -96,7 +97,16 @@ entries:
       tables: [RG-42, RA-46]
   - label: perte d'audition
     synonyms:
-      [perte auditive, baisse d'audition, baisse auditive, perte de l'ouïe, difficulté à entendre]
+      [
+        perte auditive,
+        baisse d'audition,
+        baisse auditive,
+        perte de l'ouïe,
+        difficulté à entendre,
+        j'entends mal,
+        appareil auditif,
+        prothèse auditive,
+      ]
     classes: [hearing-loss]
     main:
       label: "perte d'audition, baisse d'audition ou perte auditive par les bruits lésionnels"
@@ -109,7 +119,7 @@ entries:
       label: troubles de l'audition ou troubles auditifs provoqués par les bruits lésionnels
       tables: [RG-42, RA-46]
   - label: sourd
-    synonyms: [malentendant]
+    synonyms: [malentendant, sourde, malentendante]
     classes: [hearing-loss]
     main:
       label: sourd ou malentendant du fait de bruits lésionnels

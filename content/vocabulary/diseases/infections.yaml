@@ -148,7 +148,7 @@ entries:
     synonyms: [Covid long, long Covid]
     classes: [covid-sequelae]
   - label: hépatite virale
-    synonyms: [viral hepatitis]
+    synonyms: [viral hepatitis, cirrhose post-hépatitique]
     classes: [viral-hepatitis]
   - label: hépatite A
     synonyms: [VHA, virus de l'hépatite A, hépatite virale A, hepatitis A]
@@ -197,6 +197,10 @@ entries:
         primo-infection tuberculeuse,
         virage tuberculinique,
         latent tuberculosis,
+        Quantiféron positif,
+        IDR positive,
+        Tubertest positif,
+        IGRA positif,
       ]
     links: { RG-40: infection tuberculeuse latente }
   - label: tuberculose bovine

@@ -391,7 +391,8 @@ entries:
       label: phénomène de Raynaud provoqué par les vibrations et les chocs
       tables: [RG-69, RA-29]
   - label: Raynaud
-    synonyms: [maladie de Raynaud, doigts blancs, doigts morts, white finger]
+    synonyms:
+      [maladie de Raynaud, doigts blancs, doigts morts, white finger, doigts froids, doigts bleus]
     classes: [raynaud-phenomenon]
     main:
       label: doigts blancs (maladie de Raynaud) provoqués par les vibrations et les chocs

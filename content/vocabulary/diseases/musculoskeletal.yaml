@@ -99,13 +99,29 @@ entries:
     synonyms: [périarthrite, rhumatisme abarticulaire, periarticular disorder]
     links: { RG-57: Affections périarticulaires, RA-39: Affections périarticulaires }
   - label: tendinite
-    synonyms: [inflammation du tendon, tendinitis, tendonitis]
+    synonyms:
+      [
+        inflammation du tendon,
+        tendinitis,
+        tendonitis,
+        tendinite à répétition,
+        tendinite récidivante,
+      ]
     classes: [tendinopathies]
     main:
       label: tendinites liées aux gestes et postures
       tables: [RG-57, RA-39]
   - label: tendinopathie
-    synonyms: [tendinose, tendon, lésion tendineuse, tendinopathy]
+    synonyms:
+      [
+        tendinose,
+        tendon,
+        lésion tendineuse,
+        tendinopathy,
+        tendon abîmé,
+        tendon usé,
+        tendinopathie fissuraire,
+      ]
     classes: [tendinopathies]
     main:
       label: tendinopathies liées aux gestes et postures
@@ -122,6 +138,9 @@ entries:
         syndrome de la coiffe des rotateurs,
         lésion de la coiffe des rotateurs,
         rotator cuff,
+        supraspinatus,
+        infraspinatus,
+        muscle petit rond,
       ]
     classes: [rotator-cuff]
   - label: tendinite de l'épaule
@@ -153,6 +172,11 @@ entries:
         fissure du tendon de l'épaule,
         tendon de l'épaule déchiré,
         rotator cuff tear,
+        coiffe rompue,
+        coiffe déchirée,
+        perforation de la coiffe,
+        tendon de l'épaule rompu,
+        tendon de l'épaule sectionné,
       ]
     links:
       RG-57: Rupture partielle ou transfixiante de la coiffe des rotateurs
@@ -161,10 +185,20 @@ entries:
     synonyms: [PSH, PASH, périarthrite de l'épaule, scapulohumeral periarthritis]
     classes: [rotator-cuff]
   - label: conflit sous-acromial
-    synonyms: [syndrome sous-acromial, shoulder impingement]
+    synonyms: [syndrome sous-acromial, shoulder impingement, acromioplastie]
     classes: [rotator-cuff]
   - label: mal à l'épaule
-    synonyms: [douleur à l'épaule, épaule douloureuse, scapulalgie, omalgie, shoulder pain]
+    synonyms:
+      [
+        douleur à l'épaule,
+        épaule douloureuse,
+        scapulalgie,
+        omalgie,
+        shoulder pain,
+        épaule abîmée,
+        épaule usée,
+        difficulté à lever le bras,
+      ]
     links: { RG-57: coiffe des rotateurs, RA-39: Épaule douloureuse simple }
   - label: capsulite
     synonyms:
@@ -193,6 +227,7 @@ entries:
         épicondylite externe,
         tendinopathie des épicondyliens,
         lateral epicondylitis,
+        épicondyle,
       ]
     links: { RG-57: Tendinopathie d'insertion des muscles épicondyliens, RA-39: Épicondylite }
   - label: épitrochléite
@@ -205,6 +240,7 @@ entries:
         épicondylite interne,
         golfer's elbow,
         medial epicondylitis,
+        épitrochlée,
       ]
     links: { RG-57: Tendinopathie d'insertion des muscles épitrochléens, RA-39: Épitrochléite }
   - label: tendinite du coude
@@ -223,10 +259,10 @@ entries:
     synonyms: [bursite, bursopathie, inflammation des bourses séreuses, bursitis]
     links: { RG-57: hygroma, RA-39: [hygromas, hygroma] }
   - label: bursite olécranienne
-    synonyms: [olecranon bursitis]
+    synonyms: [olecranon bursitis, coude gonflé, épanchement du coude, poche de liquide au coude]
     links: { RG-57: zones d'appui du coude, RA-39: [hygromas, hygroma] }
   - label: bursite prérotulienne
-    synonyms: [bursite prépatellaire, prepatellar bursitis]
+    synonyms: [bursite prépatellaire, prepatellar bursitis, poche de liquide au genou]
     links:
       RG-57: [Hygroma aigu du genou, Hygroma chronique du genou]
       RA-39: [hygromas, hygroma]
@@ -307,6 +343,8 @@ entries:
         paresthésies des mains,
         acroparesthésies,
         hand numbness,
+        main endormie,
+        mains qui s'endorment,
       ]
     links:
       RG-57:
@@ -319,7 +357,13 @@ entries:
       RA-29: troubles prolongés de la sensibilité
       RA-39: [compression du nerf cubital, Syndrome du canal carpien, Syndrome de la loge de Guyon]
   - label: tendinite des fléchisseurs
-    synonyms: [tendinite des extenseurs, flexor tendinitis]
+    synonyms:
+      [
+        tendinite des extenseurs,
+        flexor tendinitis,
+        tendinite des radiaux,
+        syndrome de l'intersection,
+      ]
     links: { RG-57: [Tendinite, Ténosynovite], RA-39: Poignet main et doigt }
   - label: ténosynovite
     synonyms: [inflammation de la gaine du tendon, tenosynovitis]
@@ -335,7 +379,16 @@ entries:
       ]
     links: { RG-57: Ténosynovite, RA-39: Ténosynovite }
   - label: doigt à ressaut
-    synonyms: [doigt à ressort, pouce à ressaut, ténosynovite sténosante, trigger finger]
+    synonyms:
+      [
+        doigt à ressort,
+        pouce à ressaut,
+        ténosynovite sténosante,
+        trigger finger,
+        doigt bloqué,
+        doigt qui se bloque,
+        doigt gâchette,
+      ]
     links: { RG-57: Ténosynovite, RA-39: Ténosynovite }
   - label: compression du nerf sciatique poplité externe
     synonyms:
@@ -407,10 +460,24 @@ entries:
         ménisque externe,
         ménisque usé,
         meniscus,
+        ménisque abîmé,
+        ménisque médial,
+        ménisque latéral,
+        corne postérieure du ménisque,
+        méniscectomie,
       ]
     classes: [meniscus-lesions]
   - label: fissure du ménisque
-    synonyms: [fissure méniscale, rupture du ménisque, déchirure du ménisque, meniscal tear]
+    synonyms:
+      [
+        fissure méniscale,
+        rupture du ménisque,
+        déchirure du ménisque,
+        meniscal tear,
+        ménisque déchiré,
+        ménisque fissuré,
+        anse de seau,
+      ]
     links:
       RG-79: Lésions chroniques à caractère dégénératif du ménisque
       RA-53: fissuration ou rupture du ménisque
@@ -427,6 +494,11 @@ entries:
         herniated disc,
         slipped disc,
         lumbar disc herniation,
+        hernie discale foraminale,
+        double hernie discale,
+        récidive de hernie discale,
+        discectomie lombaire,
+        lomboradiculalgie,
       ]
     classes: [lumbar-disc-herniation]
   - label: sciatique
@@ -439,6 +511,7 @@ entries:
         sciatique paralysante,
         hernie discale L5-S1,
         sciatica,
+        sciatique hyperalgique,
       ]
     links:
       RG-97: sciatique par hernie discale
@@ -477,6 +550,9 @@ entries:
         dorsalgie,
         backache,
         back pain,
+        dos abîmé,
+        dos cassé,
+        dos usé,
       ]
     classes: [low-back-conditions]
   - label: mal aux reins
@@ -489,6 +565,10 @@ entries:
         disque intervertébral,
         protrusion discale,
         lumbar disc disease,
+        disque abîmé,
+        disque écrasé,
+        pincement discal,
+        tassement discal,
       ]
     classes: [low-back-conditions]
   - label: radiculalgie

@@ -167,13 +167,20 @@ entries:
       label: asthme allergique récidivant ou confirmé par test
       tables: [RG-66, RA-45]
   - label: dyspnée asthmatiforme
-    synonyms: [bronchospasme, respiration sifflante, hyperréactivité bronchique, wheezing]
+    synonyms:
+      [
+        bronchospasme,
+        respiration sifflante,
+        hyperréactivité bronchique,
+        wheezing,
+        sifflements respiratoires,
+      ]
     classes: [asthma]
     links:
       RG-34: dyspnée asthmatiforme
       RA-11: dyspnée asthmatiforme
   - label: rhinite
-    synonyms: [nez qui coule, nez bouché, éternuements, rhinorrhée]
+    synonyms: [nez qui coule, nez bouché, éternuements, rhinorrhée, nez qui pique]
     classes: [allergic-rhinitis, irritant-rhinitis]
     main:
       label: rhinite et asthme de mécanisme allergique
@@ -539,7 +546,13 @@ entries:
       RA-34: Ulcérations nasales
   - label: plaques pleurales
     synonyms:
-      [plaques de la plèvre, calcifications pleurales, plaques fibro-hyalines, pleural plaques]
+      [
+        plaques de la plèvre,
+        calcifications pleurales,
+        plaques fibro-hyalines,
+        pleural plaques,
+        plaques diaphragmatiques,
+      ]
     links:
       RG-30: plaques calcifiées ou non péricardiques ou pleurales
       RA-47: plaques calcifiées ou non
@@ -564,7 +577,7 @@ entries:
     synonyms: [atélectasie ronde, rounded atelectasis]
     links: { RG-30: atélectasie par enroulement, RA-47: atélectasie }
   - label: pleurésie
-    synonyms: [épanchement pleural, pleurisy, pleural effusion]
+    synonyms: [épanchement pleural, pleurisy, pleural effusion, liquide dans la plèvre]
     links:
       RG-24: pleurésie sérofibrineuse ou purulente
       RG-30: pleurésie exsudative

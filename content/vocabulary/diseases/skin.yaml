@@ -166,6 +166,8 @@ entries:
         dermatite allergique de contact,
         allergie de contact,
         allergic contact dermatitis,
+        eczéma du visage,
+        eczéma aéroporté,
       ]
     classes: [eczema]
     main:
@@ -183,7 +185,16 @@ entries:
       label: contact dermatitis of allergic origin
       tables: [RG-65, RA-44]
   - label: eczéma des mains
-    synonyms: [allergie des mains, dermatite des mains, hand eczema]
+    synonyms:
+      [
+        allergie des mains,
+        dermatite des mains,
+        hand eczema,
+        eczéma des doigts,
+        eczéma dyshidrosique,
+        dyshidrose,
+        pulpite des doigts,
+      ]
     classes: [eczema]
     main:
       label: allergie des mains ou dermatite des mains de type eczéma
@@ -226,7 +237,7 @@ entries:
     synonyms: [peau sèche, xérose cutanée, dry skin]
     links: { RG-84: 'Dermites, conjonctivites irritatives', RA-48: dessiccation de la peau }
   - label: crevasses
-    synonyms: [gerçures, chapped skin]
+    synonyms: [gerçures, chapped skin, mains abîmées, mains gercées, mains qui pèlent]
     classes: [irritant-dermatitis]
   - label: démangeaisons
     synonyms: [prurit, peau qui gratte, itching]
@@ -236,7 +247,7 @@ entries:
       label: démangeaisons (prurit) de l'eczéma de mécanisme allergique
       tables: [RG-65, RA-44]
   - label: éruption cutanée
-    synonyms: [rougeurs de la peau, skin rash]
+    synonyms: [rougeurs de la peau, skin rash, plaques rouges]
     classes: [eczema, irritant-dermatitis, contact-urticaria]
     main:
       label: éruption cutanée eczématiforme de mécanisme allergique

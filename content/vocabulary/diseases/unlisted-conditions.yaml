@@ -86,7 +86,7 @@ entries:
   - label: hernie discale dorsale
     synonyms: [hernie discale thoracique, thoracic disc herniation]
   - label: arthrose lombaire
-    synonyms: [lombarthrose, arthrose du dos, lumbar spondylosis]
+    synonyms: [lombarthrose, arthrose du dos, lumbar spondylosis, discarthrose]
   - label: canal lombaire étroit
     synonyms: [sténose lombaire, lumbar spinal stenosis]
   - label: spondylolisthésis

@@ -185,7 +185,15 @@ entries:
     synonyms: [diméthacrylate de bisphénol A glycidyle]
     classes: [acrylates, skin-sensitisers]
   - name: cyanoacrylate
-    synonyms: [colle cyanoacrylate, colle cyano, super glue, colle instantanée, colle à cils]
+    synonyms:
+      [
+        colle cyanoacrylate,
+        colle cyano,
+        super glue,
+        colle instantanée,
+        colle à cils,
+        adhésif cyanoacrylate,
+      ]
     classes: [cyanoacrylates, acrylates, skin-sensitisers, respiratory-sensitisers]
   - name: cyanoacrylate d'éthyle
     cas: { 7085-85-0: clp }

@@ -35,14 +35,46 @@ entries:
           "Manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits",
         ]
   - name: allergènes des produits de la mer
-    synonyms: [crustacés, crevette, crabe, homard, mollusques, fruits de mer, farine de poisson]
+    synonyms:
+      [
+        crustacés,
+        crevette,
+        crabe,
+        homard,
+        mollusques,
+        fruits de mer,
+        farine de poisson,
+        langoustine,
+      ]
     classes: [respiratory-sensitisers]
     links: { RG-66: toute protéine en aérosol, RG-66bis: produits marins ou d'origine marine }
   - name: acariens
-    synonyms: [acariens de stockage]
+    synonyms: [acariens de stockage, Tyrophagus, Tyroglyphus, Glycyphagus, Dermanyssus gallinae]
     classes: [arthropods, respiratory-sensitisers]
   - name: allergènes d'insectes
-    synonyms: [larves d'insectes, asticots, ténébrion, criquets, blattes, charançons]
+    synonyms:
+      [
+        larves d'insectes,
+        asticots,
+        ténébrion,
+        criquets,
+        blattes,
+        charançons,
+        coléoptères,
+        lépidoptères,
+        papillons,
+        mites,
+        diptères,
+        mouches,
+        drosophiles,
+        moustiques,
+        hyménoptères,
+        abeilles,
+        hémiptères,
+        grillons,
+        vers de farine,
+        chironomes,
+      ]
     classes: [arthropods, respiratory-sensitisers]
   - name: plumes
     synonyms: [duvet, plumes et duvets]
@@ -75,6 +107,7 @@ entries:
           "Manipulation ou emploi habituels, dans l'exercice de la profession, de tous produits",
         ]
   - name: carmin
+    cas: { 1343-78-8: tsca }
     synonyms: [carmin de cochenille, E120, carmine]
     classes: [respiratory-sensitisers]
     links: { RG-66: carmin et poudres d'insectes, RG-66bis: carmin cochenille }
@@ -103,3 +136,6 @@ entries:
   - name: gluten
     cas: { 8002-80-0: tsca }
     classes: [aerosol-proteins, respiratory-sensitisers]
+  - name: allergènes d'arthropodes
+    synonyms: [arachnides, araignées, scorpions, myriapodes, mille-pattes, écrevisses]
+    classes: [arthropods, respiratory-sensitisers]

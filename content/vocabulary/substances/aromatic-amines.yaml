@@ -15,7 +15,7 @@ entries:
     links: { RG-15ter: 4-aminobiphényle et sels }
   - name: benzidine
     cas: { 92-87-5: clp }
-    synonyms: ["4,4'-diaminobiphényle"]
+    synonyms: ["4,4'-diaminobiphényle", "4,4'-diaminodiphényle"]
     classes: [aromatic-amines]
     links: { RG-15ter: "4,4'-diaminobiphényle et sels (benzidine)" }
   - name: benzidine (sels)
@@ -34,7 +34,13 @@ entries:
     links: { RG-15ter: 2-naphtylamine et sels }
   - name: 4,4'-méthylènebis(2-chloroaniline)
     cas: { 101-14-4: clp }
-    synonyms: [MBOCA, MOCA, "2,2'-dichloro-4,4'-méthylènedianiline"]
+    synonyms:
+      [
+        MBOCA,
+        MOCA,
+        "2,2'-dichloro-4,4'-méthylènedianiline",
+        "3,3'-dichloro-4,4'-diaminodiphénylméthane",
+      ]
     classes: [aromatic-amines]
     links: { RG-15ter: "4,4'-méthylène bis (2-chloroaniline) et sels (MBOCA)" }
   - name: o-dianisidine
@@ -57,7 +63,7 @@ entries:
     links: { RG-15ter: "3,3'-diméthylbenzidine et sels (o-tolidine)" }
   - name: o-toluidine
     cas: { 95-53-4: labour_code }
-    synonyms: [2-méthylaniline, ortho-toluidine, 2-aminotoluène]
+    synonyms: [2-méthylaniline, ortho-toluidine, 2-aminotoluène, 2-toluidine]
     classes: [aromatic-amines]
     links: { RG-15ter: 2-méthylaniline et sels (o-toluidine) }
   - name: toluidine

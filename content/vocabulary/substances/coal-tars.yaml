@@ -43,8 +43,8 @@ entries:
     classes: [coal-tars]
     links: { RG-16bis: bitumes goudrons }
   - name: brai de houille
-    cas: { 65996-93-2: clp, 61789-60-4: clp, 121575-60-8: clp, 94114-13-3: clp }
-    synonyms: [brai, brai de goudron de houille, coal tar pitch, peinture au brai]
+    cas: { 65996-93-2: clp, 61789-60-4: clp, 121575-60-8: clp, 94114-13-3: clp, 90669-57-1: clp }
+    synonyms: [brai, brai de goudron de houille, coal tar pitch, peinture au brai, poix]
     classes: [coal-pitches]
   - name: huiles de houille
     cas: { 65996-92-1: clp, 65996-91-0: clp, 90640-86-1: clp }

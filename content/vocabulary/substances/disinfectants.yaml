@@ -116,7 +116,14 @@ entries:
     synonyms: [o-phtalaldéhyde, OPA]
     classes: [skin-sensitisers, respiratory-sensitisers, biocidal-products]
   - name: désinfectants sensibilisants
-    synonyms: [produits de désinfection, antiseptiques]
+    synonyms:
+      [
+        produits de désinfection,
+        antiseptiques,
+        lingettes désinfectantes,
+        spray désinfectant,
+        détergent-désinfectant,
+      ]
     classes: [skin-sensitisers, respiratory-sensitisers]
     links:
       RG-43: opérations de désinfection

@@ -41,7 +41,7 @@ entries:
     synonyms: [Disperse Orange 3, orange dispersé 3]
     classes: [aromatic-amines, skin-sensitisers]
   - name: colorants réactifs
-    synonyms: [reactive dyes, colorants vinyl-sulfones]
+    synonyms: [reactive dyes, colorants vinyl-sulfones, matière colorante réactive]
     classes: [reactive-dyes, respiratory-sensitisers]
   - name: CI Reactive Black 5
     cas: { 17095-24-8: clp }

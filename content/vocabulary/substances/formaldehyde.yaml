@@ -12,7 +12,7 @@ classes:
 entries:
   - name: formaldéhyde
     cas: { 50-00-0: labour_code }
-    synonyms: [formol, aldéhyde formique, méthanal, formaline, HCHO]
+    synonyms: [formol, aldéhyde formique, méthanal, formaline, HCHO, CH2O]
     classes: [skin-sensitisers, respiratory-sensitisers]
     links:
       RG-43: aldéhyde formique
@@ -94,4 +94,7 @@ entries:
   - name: 3,3'-méthylènebis(5-méthyloxazolidine)
     cas: { 66204-44-2: tsca }
     synonyms: [MBO]
+    classes: [formaldehyde-releasers, skin-sensitisers]
+  - name: benzylhémiformal
+    cas: { 14548-60-8: tsca }
     classes: [formaldehyde-releasers, skin-sensitisers]

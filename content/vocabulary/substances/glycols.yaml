@@ -133,7 +133,13 @@ entries:
   - name: 1-méthoxypropan-2-ol
     cas: { 107-98-2: clp }
     synonyms:
-      [1-méthoxy-2-propanol, méthoxypropanol, PGME, éther monométhylique du propylène glycol]
+      [
+        1-méthoxy-2-propanol,
+        méthoxypropanol,
+        PGME,
+        éther monométhylique du propylène glycol,
+        1-méthoxypropane-2-ol,
+      ]
     classes: [glycol-ethers]
   - name: 2-méthoxypropanol
     cas: { 1589-47-5: clp }

@@ -38,7 +38,7 @@ entries:
     classes: [halogenated-aromatics, liquid-halogenated-hydrocarbons]
   - name: 1,4-dichlorobenzène
     cas: { 106-46-7: labour_code }
-    synonyms: [p-dichlorobenzène, paradichlorobenzène]
+    synonyms: [p-dichlorobenzène, paradichlorobenzène, antimite]
     classes: [halogenated-aromatics, pesticides]
   - name: 1,2,4-trichlorobenzène
     cas: { 120-82-1: labour_code }
@@ -76,7 +76,7 @@ entries:
     classes: [halogenated-aromatics]
   - name: chloronaphtalènes
     cas: { 70776-03-3: tsca }
-    synonyms: [polychloronaphtalènes, naphtalènes chlorés, PCN]
+    synonyms: [polychloronaphtalènes, naphtalènes chlorés, PCN, monochloronaphtalène]
     classes: [chloronaphthalenes]
   - name: 1-chloronaphtalène
     cas: { 90-13-1: pubchem }
@@ -113,6 +113,7 @@ entries:
         biphényles polychlorés,
         polychlorophényles,
         polychlorinated biphenyls,
+        fluide diélectrique chloré,
       ]
     classes: [polychlorinated-biphenyls]
   - name: Aroclor

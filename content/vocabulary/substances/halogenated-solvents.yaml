@@ -184,3 +184,7 @@ entries:
     cas: { 138495-42-8: sandre }
     synonyms: [HFC-43-10mee]
     classes: [liquid-halogenated-hydrocarbons]
+  - name: chloroprène
+    cas: { 126-99-8: clp }
+    synonyms: ['2-chloro-1,3-butadiène']
+    classes: [liquid-halogenated-hydrocarbons]

@@ -21,6 +21,7 @@ entries:
         vernis polyuréthane,
         résine polyuréthane,
         mastic polyuréthane,
+        peinture polyuréthane à deux composants,
       ]
     classes: [isocyanates, skin-sensitisers, respiratory-sensitisers]
   - name: diisocyanate de diphénylméthane

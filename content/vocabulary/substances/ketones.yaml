@@ -17,7 +17,7 @@ entries:
     classes: [ketones]
   - name: méthylisobutylcétone
     cas: { 108-10-1: clp }
-    synonyms: [4-méthylpentan-2-one, MIBK, MIBC, methyl isobutyl ketone]
+    synonyms: [4-méthylpentan-2-one, MIBK, MIBC, methyl isobutyl ketone, 4-méthylpentane-2-one]
     classes: [ketones]
   - name: méthylbutylcétone
     cas: { 591-78-6: clp }

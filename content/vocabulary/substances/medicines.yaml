@@ -141,7 +141,7 @@ entries:
     classes: [macrolides, respiratory-sensitisers, skin-sensitisers]
   - name: oléandomycine
     cas: { 3922-90-5: sandre }
-    synonyms: [oleandomycin]
+    synonyms: [oleandomycin, troléandomycine]
     classes: [macrolides, respiratory-sensitisers]
   - name: érythromycine
     cas: { 114-07-8: sandre }

@@ -24,12 +24,15 @@ entries:
         arsenic blanc,
         As2O3,
         arsenic trioxide,
+        sesquioxyde d'arsenic,
+        oxyde arsénieux,
       ]
     classes: [inorganic-arsenic-compounds]
     links: { RG-20bis: anhydride arsénieux }
   - name: pentaoxyde de diarsenic
     cas: { 1303-28-2: clp }
-    synonyms: [anhydride arsénique, pentoxyde d'arsenic, As2O5, arsenic pentoxide]
+    synonyms:
+      [anhydride arsénique, pentoxyde d'arsenic, As2O5, arsenic pentoxide, pentoxyde de diarsenic]
     classes: [inorganic-arsenic-compounds]
   - name: acide arsénique
     cas: { 7778-39-4: tsca }

@@ -50,7 +50,15 @@ entries:
     synonyms: [amphiboles]
     classes: [asbestos]
   - name: amiante-ciment
-    synonyms: [fibrociment, plaques de fibrociment, Eternit, Everite, asbestos cement]
+    synonyms:
+      [
+        fibrociment,
+        plaques de fibrociment,
+        Eternit,
+        Everite,
+        asbestos cement,
+        tôle ondulée amiantée,
+      ]
     classes: [asbestos]
     links: { RG-30: amiante-ciment }
   - name: amiante projeté
@@ -63,7 +71,12 @@ entries:
     synonyms: [calorifuge amianté, tresse d'amiante, carton d'amiante, joints en amiante]
     classes: [asbestos]
   - name: garnitures de friction amiantées
-    synonyms: [garnitures de frein amiantées, plaquettes de frein amiantées]
+    synonyms:
+      [
+        garnitures de frein amiantées,
+        plaquettes de frein amiantées,
+        garnitures d'embrayage amiantées,
+      ]
     classes: [asbestos]
   - name: revêtements amiantés
     synonyms: [dalles vinyle-amiante, colle amiantée, enduit amianté, enrobés amiantés]

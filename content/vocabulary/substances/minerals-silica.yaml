@@ -54,7 +54,8 @@ entries:
     synonyms: [flint]
     classes: [siliceous-materials]
   - name: roches siliceuses
-    synonyms: [quartzite, gneiss, pierre meulière, poussières de roche, poussières de pierre]
+    synonyms:
+      [quartzite, gneiss, pierre meulière, poussières de roche, poussières de pierre, ballast]
     classes: [siliceous-materials]
   - name: ardoise
     synonyms: [poudre d'ardoise, schiste, slate]

@@ -5,7 +5,7 @@ classes:
     links: { RG-13: dérivés nitrés et chloronitrés des hydrocarbures benzéniques }
 entries:
   - name: dérivés nitrés aromatiques
-    synonyms: [nitroaromatiques]
+    synonyms: [nitroaromatiques, nitroxylènes, nitrochlorotoluènes]
     classes: [nitrobenzenes]
   - name: nitrobenzène
     cas: { 98-95-3: clp }

@@ -30,7 +30,7 @@ entries:
     cas: { 577-71-9: clp }
     classes: [dinitrophenols]
   - name: dinitrophénol
-    cas: { 25550-58-7: clp }
+    cas: { 25550-58-7: clp, 71629-74-8: clp }
     synonyms: [dérivés nitrés du phénol]
     classes: [dinitrophenols, pesticides]
   - name: 2,4-dinitrophénol
@@ -43,11 +43,18 @@ entries:
     classes: [dinitrophenols, pesticides]
   - name: dinitro-orthocrésol
     cas: { 534-52-1: sandre }
-    synonyms: [DNOC, '4,6-dinitro-o-crésol', dinitrocrésol, '2-méthyl-4,6-dinitrophénol']
+    synonyms:
+      [
+        DNOC,
+        '4,6-dinitro-o-crésol',
+        dinitrocrésol,
+        '2-méthyl-4,6-dinitrophénol',
+        '3,5-dinitro-2-hydroxytoluène',
+      ]
     classes: [dinitrophenols, pesticides, skin-sensitisers]
   - name: dinosèbe
     cas: { 88-85-7: sandre }
-    synonyms: [dinoseb, DNBP]
+    synonyms: [dinoseb, DNBP, '2-sec-butyl-4,6-dinitrophénol']
     classes: [dinitrophenols, pesticides]
   - name: acétate de dinosèbe
     cas: { 2813-95-8: sandre }
@@ -55,7 +62,7 @@ entries:
     classes: [dinitrophenols, pesticides]
   - name: dinoterbe
     cas: { 1420-07-1: sandre }
-    synonyms: [dinoterb]
+    synonyms: [dinoterb, '2-tert-butyl-4,6-dinitrophénol']
     classes: [dinitrophenols, pesticides]
   - name: acétate de dinoterbe
     cas: { 3204-27-1: sandre }

@@ -9,7 +9,7 @@ classes:
 entries:
   - name: essence de térébenthine
     cas: { 8006-64-2: clp, 9005-90-7: tsca }
-    synonyms: [térébenthine, turpentine]
+    synonyms: [térébenthine, turpentine, térébène]
     classes: [skin-sensitisers, liquid-hydrocarbons]
     links: { RG-65: essence de térébenthine }
   - name: alpha-pinène

@@ -183,7 +183,7 @@ entries:
     classes: [plant-gums, respiratory-sensitisers]
   - name: gomme adragante
     cas: { 9000-65-1: tsca }
-    synonyms: [gum tragacanth]
+    synonyms: [gum tragacanth, gomme adraganthe]
     classes: [plant-gums, respiratory-sensitisers]
   - name: gomme karaya
     cas: { 9000-36-6: tsca }

@@ -11,7 +11,14 @@ classes:
 entries:
   - name: PVC
     cas: { 9002-86-2: tsca }
-    synonyms: [chlorure de polyvinyle, polychlorure de vinyle, fumées de PVC, polyvinyl chloride]
+    synonyms:
+      [
+        chlorure de polyvinyle,
+        polychlorure de vinyle,
+        fumées de PVC,
+        polyvinyl chloride,
+        produits de décomposition thermique du PVC,
+      ]
     classes: [heated-polymers]
   - name: polyéthylène
     cas: { 9002-88-4: tsca }
@@ -22,7 +29,7 @@ entries:
     classes: [heated-polymers]
   - name: azodicarbonamide
     cas: { 123-77-3: pubchem }
-    synonyms: [azodiformamide, ADCA]
+    synonyms: [azodiformamide, ADCA, azoformamide]
     classes: [respiratory-sensitisers]
     links: { RG-66: azodicarbonamide }
   - name: aziridine polyfonctionnelle

@@ -40,7 +40,8 @@ entries:
       RA-21: dichlorométhane
       RA-48: de décapage, de dissolution ou de dilution
   - name: dégraissant solvanté
-    synonyms: [solvant de dégraissage, solvant de nettoyage, nettoyant freins]
+    synonyms:
+      [solvant de dégraissage, solvant de nettoyage, nettoyant freins, fontaine de dégraissage]
     links:
       RG-84: "Utilisation de solvants comme agents d'extraction, d'imprégnation, d'agglomération, de nettoyage"
       RA-48: des produits d'entretien
@@ -52,6 +53,7 @@ entries:
         peinture cellulosique,
         vernis solvanté,
         laque cellulosique,
+        lasure solvantée,
       ]
     links:
       RG-84: 'Emploi de vernis, peintures, émaux, mastic, colles, laques'

@@ -17,7 +17,7 @@ classes:
       RA-28: l'aldéhyde formique et ses polymères
 entries:
   - name: poussières de bois
-    synonyms: [bois, sciure, sciure de bois, copeaux de bois, wood dust]
+    synonyms: [bois, sciure, sciure de bois, copeaux de bois, wood dust, granulés de bois]
     classes: [wood-dusts, skin-sensitisers]
     links: { RG-66bis: pâte à papier et poussières de bois }
   - name: bois exotiques
