@@ -14,3 +14,8 @@ export function findCrossReferences(text, tableId) {
     .map((number) => createTableId(scheme, number));
   return [...new Set(citedIds)].filter((citedId) => citedId !== tableId);
 }
+
+/** Returns the id of the table to read instead of the repealed `table`, or null. */
+export function getSuccessorId(table) {
+  return table.replacedById ?? table.relatedTableId;
+}

@@ -1,6 +1,14 @@
 import { localizeRecord } from '../content/localizeRecord.js';
 import { parseTableId } from '../content/tableId.js';
-import { formatMatchPath, listMessageCodes, listUnshownAmendments } from '../search/index.js';
+import {
+  createExcerpt,
+  formatMatchPath,
+  listMessageCodes,
+  listUnshownAmendments,
+} from '../search/index.js';
+
+/** A longer term is exported as the excerpt around its match. */
+const MAX_TERM_LENGTH = 200;
 
 function collapseWhitespace(text) {
   return text.replace(/\s+/g, ' ').trim();
@@ -14,9 +22,13 @@ export function createReport({ catalogue, response, exportedOn, t, language }) {
   const formatDay = (date) => t('format.day', { date });
 
   function describeMatch(match) {
-    const { field, matchType, points } = match;
+    const { field, via, matchType, points } = match;
+    const term =
+      match.term.length > MAX_TERM_LENGTH
+        ? Object.values(createExcerpt(match)).join('')
+        : match.term;
     const score = t('reason.score', { matchType, points });
-    return `${t(`field.${field}`)} ${collapseWhitespace(formatMatchPath(match))} (${score})`;
+    return `${t(`field.${field}`)} ${collapseWhitespace(formatMatchPath({ term, via }))} (${score})`;
   }
 
   function describeEvent(event) {

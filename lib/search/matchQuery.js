@@ -7,25 +7,30 @@ import { matchTableReferences, parseTableReferences } from './tableNumbers.js';
 
 /** Matches a `query` made of words, table numbers or both. The result is that of matchWords. */
 export function matchQuery({ termIndex, tableNumbers }, query) {
+  const textOutcome = matchWords(termIndex, getQueryWords(query));
   const { references, remainder } = parseTableReferences(query);
-  if (references.length === 0) return matchWords(termIndex, getQueryWords(query));
+  const [longestSpan] = textOutcome.spans;
+  const isTerm = longestSpan?.isTerm && longestSpan.words.length === textOutcome.words.length;
+  if (references.length === 0 || isTerm) return textOutcome;
 
   const numberMatches = matchTableReferences(tableNumbers, references);
   const otherWords = normalizeText(remainder).words;
   const keywords = removeDomainStopWords(otherWords);
-  const isNumberOnly = keywords.length <= 1 && keywords.every(isOptionalLastWord);
-  const outcome = isNumberOnly ? { words: [], spans: [] } : matchWords(termIndex, otherWords);
-  const matchesByTableId = isNumberOnly
-    ? numberMatches
-    : intersectMatches(numberMatches, outcome.matchesByTableId);
-  if (isNumberOnly || references.some((reference) => reference.isExplicit)) {
-    return { ...outcome, matchesByTableId };
+  if (keywords.length <= 1 && keywords.every(isOptionalLastWord)) {
+    return { matchesByTableId: numberMatches, words: [], spans: [] };
   }
 
-  // A bare figure beside words may also belong to them: "chrome 6", "hernie l4 l5 98".
-  const textOutcome = matchWords(termIndex, getQueryWords(query));
+  const otherOutcome = matchWords(termIndex, otherWords);
+  const commonMatches = intersectMatches(numberMatches, otherOutcome.matchesByTableId);
+  if (references.some((reference) => reference.isExplicit)) {
+    return {
+      ...otherOutcome,
+      matchesByTableId: commonMatches.size > 0 ? commonMatches : numberMatches,
+    };
+  }
+  // A bare figure beside words may also belong to them: "covid 19 soignant".
   return {
     ...textOutcome,
-    matchesByTableId: new Map([...textOutcome.matchesByTableId, ...matchesByTableId]),
+    matchesByTableId: new Map([...textOutcome.matchesByTableId, ...commonMatches]),
   };
 }

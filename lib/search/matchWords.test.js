@@ -72,6 +72,8 @@ test.each([
   ['asthme professionnel', 'asthme'],
   ['exposition amiante', 'amiante'],
   ['canal carpien gauche', 'canal carpien'],
+  ['formol 37%', 'formol'],
+  ['Toluène 10 - < 25 %', 'toluène'],
   ['apprenti boulanger', 'boulanger'],
   ['\ufeff« AMIANTE »\u200b\r\n', 'amiante'],
 ])('"%s" finds the same tables as "%s"', (query, cleanQuery) => {

@@ -3,15 +3,16 @@ import { createTermIndex, findHits } from './termIndex.js';
 
 /** Returns the set of the `texts` in which `match` occurs. */
 function findMatchedTexts({ sourceExcerpts, words }, texts, termIndex, foldedTexts) {
-  if (sourceExcerpts.length === 0) {
-    return new Set(findHits(termIndex, words).map((hit) => texts[hit.termNumber]));
-  }
+  const hits = findHits(termIndex, words);
+  if (sourceExcerpts.length === 0) return new Set(hits.map((hit) => texts[hit.termNumber]));
   const excerpts = sourceExcerpts.map(foldText);
-  return new Set(
-    texts.filter((text, index) =>
-      excerpts.some((excerpt) => containsWords(foldedTexts[index], excerpt)),
-    ),
+  const citedTexts = texts.filter((text, index) =>
+    excerpts.some((excerpt) => containsWords(foldedTexts[index], excerpt)),
   );
+  // An excerpt from the title applies to every row, whichever rows repeat its words.
+  if (citedTexts.length === 0) return new Set(texts);
+  const wholeWordHits = hits.filter((hit) => hit.isWholeWords);
+  return new Set([...citedTexts, ...wholeWordHits.map((hit) => texts[hit.termNumber])]);
 }
 
 /**

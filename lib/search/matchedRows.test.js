@@ -27,6 +27,10 @@ test.each([
   ['amiante', 'RG-30'],
   ['plomb', 'RG-1'],
   ['57', 'RG-57'],
+  ['latex', 'RG-95'],
+  ['arsenic', 'RG-20'],
+  ['ciment', 'RG-8'],
+  ['goudron', 'RG-16bis'],
 ])('"%s" concerns the whole of %s, and marks no row', (query, tableId) => {
   expect(findMatchedRows(query, tableId)).toEqual([]);
 });

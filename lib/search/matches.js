@@ -1,6 +1,6 @@
 import { getPoints } from './scoring.js';
 
-export const PATH_SEPARATOR = ' → ';
+const PATH_SEPARATOR = ' → ';
 
 /**
  * Creates the match of `term`, a term of `group`, for `tableId`. `words` is the phrase that

@@ -1,3 +1,5 @@
+import { isValidCasNumber } from '../content/casNumber.js';
+
 const DASH = ' ?- ?';
 const CAS_LABEL =
   /\b(?:(?:numero|numéro|no|n) ?[°.]? ?)?cas(?![a-zà-ÿ])[ -]?(?:rn|number|nr|no|n)?(?![a-zà-ÿ])[ °.:#]*/gi;
@@ -5,7 +7,7 @@ const CAS_LABEL =
 /** The first alternative consumes CLP index numbers, whose last three groups have the CAS form. */
 const CAS_PATTERN = new RegExp(
   `(?<!\\d|\\d-)(?:\\d{3}${DASH}\\d{3}${DASH}\\d{2}${DASH}\\d(?!\\d)(?<=-\\d{3}-\\d\\d-\\d|\\d - \\d)` +
-    `|0*([1-9]\\d{1,6})${DASH}(\\d{2})${DASH}(\\d)(?!\\d|-\\d|(?:[.,]\\d+)? ?%))`,
+    `|0*([1-9]\\d{1,6})${DASH}(\\d{2})${DASH}(\\d)(?!\\d|-\\d)( ?%)?)`,
   'g',
 );
 const SEPARATED_PATTERN = /^0*([1-9]\d{1,6})[ ./_](\d{2})[ ./_](\d)$/;
@@ -23,8 +25,10 @@ const UNFINISHED_PATTERN = /(?:^| )0*([1-9]\d{1,6} ?-(?: ?\d{1,2}(?: ?-)?)?|[1-9
 export function parseCasNumbers(query) {
   const text = query.replace(CAS_LABEL, ' ').trim().replace(SEPARATED_PATTERN, '$1-$2-$3');
   const casNumbers = new Set();
-  const remainder = text.replace(CAS_PATTERN, (number, first, second, checkDigit) => {
-    if (first) casNumbers.add(`${first}-${second}-${checkDigit}`);
+  const remainder = text.replace(CAS_PATTERN, (number, first, second, checkDigit, percentSign) => {
+    const casNumber = `${first}-${second}-${checkDigit}`;
+    // Before a percent sign, only the check digit tells a CAS number from a range.
+    if (first && (!percentSign || isValidCasNumber(casNumber))) casNumbers.add(casNumber);
     return ' ';
   });
   if (casNumbers.size > 0) return { casNumbers: [...casNumbers], remainder };

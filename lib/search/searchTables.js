@@ -5,12 +5,16 @@ import { suggestCasNumbers, suggestQueries } from './suggestions.js';
 
 export const MAX_QUERY_LENGTH = 5000;
 
+/** A percentage or a range of percentages: "37%", "10 - < 25 %". */
+const CONCENTRATION_PATTERN = /(?:\d[\d.,]{0,5}[ %<>=≤≥àa-]{1,6})?\d[\d.,]{0,5} ?%/g;
+
 const CAS_NOTICE_CODES = { invalid: 'invalid_cas_check_digit', unknown: 'unknown_cas' };
 
-/** Replaces the typographic variants that pasted text carries: digits, dashes and spaces. */
+/** Replaces the typographic variants that pasted text carries: digits, footnote marks, dashes, spaces. */
 function cleanQuery(query) {
   return query
     .replace(/[`´ʼ‘]/g, "'")
+    .replace(/(?<=\d)[¹²³⁰⁴-⁹]+/g, ' ')
     .normalize('NFKC')
     .replace(/[\u058a\u05be\u2010-\u2015\u2043\u2212\u2e3a\u2e3b]|(?<=\d)\u00ad(?=\d)/g, '-')
     .replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g, '')
@@ -50,15 +54,15 @@ function explainTextOutcome({ tables }, outcome, query) {
 
 /**
  * Lists the tables whose pending events match `query`. A table that is not installed has no
- * vocabulary, so it also answers to the substances of its base table: silica gives "25 ter".
+ * vocabulary, so it also answers to the subject of its base table: silica gives "25 ter".
  */
 function findPendingTableIds({ amendments, tableAttributes }, query, matchesByTableId) {
   const tableIds = new Set(matchQuery(amendments, query).matchesByTableId.keys());
-  const isSubstanceMatch = ({ field }) => field === 'cas' || field === 'substance';
+  const isSubjectMatch = ({ field }) => field !== 'tableNumber';
   amendments.tableNumbers.forEach((tableNumbers) => {
     for (const { id, schemeCode, baseNumber } of tableNumbers) {
       if (tableAttributes.has(id)) continue;
-      if (matchesByTableId.get(`${schemeCode}-${baseNumber}`)?.some(isSubstanceMatch))
+      if (matchesByTableId.get(`${schemeCode}-${baseNumber}`)?.some(isSubjectMatch))
         tableIds.add(id);
     }
   });
@@ -72,17 +76,14 @@ export function searchTables(searchIndex, rawQuery, options) {
       notices: [{ code: 'query_too_long' }],
     });
   }
-  const query = cleanQuery(rawQuery);
-  const casOutcome = /\d/.test(query) ? matchCasNumbers(searchIndex, query) : null;
+  const plainQuery = cleanQuery(rawQuery);
+  const casOutcome = /\d/.test(plainQuery) ? matchCasNumbers(searchIndex, plainQuery) : null;
+  const query = casOutcome ? '' : plainQuery.replace(CONCENTRATION_PATTERN, ' ').trim();
   const outcome = casOutcome ?? matchQuery(searchIndex.tables, query);
   const details = casOutcome
     ? explainCasOutcome(searchIndex, outcome)
     : explainTextOutcome(searchIndex, outcome, query);
-  for (const tableId of findPendingTableIds(
-    searchIndex,
-    casOutcome ? '' : query,
-    outcome.matchesByTableId,
-  )) {
+  for (const tableId of findPendingTableIds(searchIndex, query, outcome.matchesByTableId)) {
     details.notices.push({ code: 'pending_amendment', tableId });
   }
   return createResponse(searchIndex, outcome.matchesByTableId, options, details);

@@ -43,6 +43,7 @@ test.each([
   ['25 ter', 'RG-25ter'],
   ['cancer du poumon silice', 'RG-25ter'],
   ['14808-60-7', 'RG-25ter'],
+  ['cancer poumon sableur', 'RG-25ter'],
 ])('"%s" points to the pending change of %s, which scores nothing', (query, tableId) => {
   expect(runSearch(query).notices).toContainEqual({ code: 'pending_amendment', tableId });
   expect(findTableIds(query)).not.toContain(tableId);

@@ -9,7 +9,8 @@ const GAP = '[\\s.,:°#(-]*';
 /** Groups: keywords and scheme, scheme, digits, suffix, section letter, trailing scheme. */
 const REFERENCE_PATTERN = new RegExp(
   `(?<![a-z0-9]|[a-z0-9]-|\\d[.,])((?:(?:${SCHEME}|${KEYWORD})${GAP}){0,5})0{0,2}([1-9]\\d{0,2})` +
-    `(?:[\\s-]*(bis?|ter?|quater))?(?:[\\s-]*([a-z])(?!['’]))?(?:${GAP}(?:du )?${SCHEME})?` +
+    `(?:[\\s-]*(bis?|ter?|quater))?(?:[\\s-]*([a-z])(?:\\d|(?<=\\d[a-z])[a-e]+)?(?!['’]))?` +
+    `(?:${GAP}(?:du )?${SCHEME}(?!${GAP}\\d))?` +
     `(?![a-z0-9]|[.,]\\d|-[a-z0-9])`,
   'g',
 );

@@ -23,6 +23,10 @@ test.each([
   ['T57A', { 'RG-57': 100, 'RA-57': 100 }],
   ['057A', { 'RG-57': 100, 'RA-57': 100 }],
   ['57 A', { 'RG-57': 100, 'RA-57': 100 }],
+  ['RG 57, RA 39', { 'RG-57': 100, 'RA-39': 100 }],
+  ['25 A2', { 'RG-25': 100, 'RA-25': 100 }],
+  ['57AB', { 'RG-57': 100, 'RA-57': 100 }],
+  ['tableau 98 indemnisation', { 'RG-98': 100 }],
   ['300', {}],
 ])('"%s" scores %j', (query, expected) => {
   expect(getScores(query)).toEqual(expected);
@@ -34,7 +38,8 @@ test('every table, repealed or not, comes first for its own identifier', () => {
 
 test('a number beside words is a table number or part of the words', () => {
   expect(findTableIds('57 épaule')).toEqual(['RG-57']);
-  expect(findTableIds('covid 19')).toEqual(['RG-100', 'RA-60']);
+  expect(findTableIds('Pigment Yellow 34')).not.toContain('RA-34');
+  expect(findTableIds('covid 19 soignant')).toEqual(['RG-100', 'RA-60']);
 });
 
 test('an exact number returns and counts a repealed table, but a prefix does not', () => {

@@ -4,14 +4,14 @@ classes:
     label: goudrons de houille
     links:
       RG-16: goudrons de houille
-      RG-16bis: goudrons de houille
+      RG-16bis: provoquées par les goudrons de houille
       RA-35: goudrons de houille
       RA-35bis: goudrons de houille
   - id: coal-pitches
     label: brais de houille
     links:
       RG-16: brais de houille
-      RG-16bis: brais de houille
+      RG-16bis: les brais de houille et les suies
       RA-35: brais de houille
       RA-35bis: brais de houille
   - id: coal-oils

@@ -7,7 +7,7 @@ classes:
     label: HAP des goudrons, des brais et des suies
     links:
       RG-16: goudrons de houille
-      RG-16bis: goudrons de houille
+      RG-16bis: provoquées par les goudrons de houille
       RA-35: goudrons de houille
       RA-35bis: goudrons de houille
       RG-36bis: suies de combustion de produits pétroliers

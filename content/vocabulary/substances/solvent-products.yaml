@@ -25,25 +25,29 @@ entries:
     synonyms:
       [diluant cellulosique, diluant synthétique, diluant de nettoyage, diluant peinture, thinner]
     links:
-      RG-84: 'décapants, dissolvants ou diluants'
+      RG-84: 'solvants organiques liquides à usage professionnel'
       RG-4bis: 'décapants, dissolvants ou diluants'
       RA-48: de dissolution ou de dilution
       RA-19bis: de dissolution ou de dilution
   - name: dissolvant
     synonyms: [dissolvant pour vernis]
-    links: { RG-84: 'décapants, dissolvants ou diluants', RA-48: de dissolution ou de dilution }
+    links:
+      {
+        RG-84: 'solvants organiques liquides à usage professionnel',
+        RA-48: de dissolution ou de dilution,
+      }
   - name: décapant solvanté
     synonyms: [décapant peinture]
     links:
       RG-12: dichlorométhane
-      RG-84: décapants, dissolvants ou diluants
+      RG-84: solvants organiques liquides à usage professionnel
       RA-21: dichlorométhane
       RA-48: de décapage, de dissolution ou de dilution
   - name: dégraissant solvanté
     synonyms:
       [solvant de dégraissage, solvant de nettoyage, nettoyant freins, fontaine de dégraissage]
     links:
-      RG-84: "Utilisation de solvants comme agents d'extraction, d'imprégnation, d'agglomération, de nettoyage"
+      RG-84: 'solvants organiques liquides à usage professionnel'
       RA-48: des produits d'entretien
   - name: peinture solvantée
     synonyms:
@@ -56,19 +60,19 @@ entries:
         lasure solvantée,
       ]
     links:
-      RG-84: 'Emploi de vernis, peintures, émaux, mastic, colles, laques'
+      RG-84: 'solvants organiques liquides à usage professionnel'
       RA-48: 'des peintures, des colles, des vernis'
   - name: colle solvantée
     synonyms: [colle néoprène, colle contact]
     links:
-      RG-84: 'Emploi de vernis, peintures, émaux, mastic, colles, laques'
+      RG-84: 'solvants organiques liquides à usage professionnel'
       RA-48: 'des peintures, des colles, des vernis'
       RG-59: avec des produits contenant de l'hexane
       RA-41: avec des produits contenant de l'hexane
   - name: encre solvantée
     synonyms: [encre d'imprimerie, encre de sérigraphie]
     links:
-      RG-84: 'Préparation, emploi, manipulation des solvants'
+      RG-84: 'solvants organiques liquides à usage professionnel'
       RA-48: des encres
       RG-4bis: "encres, colles, produits d'entretien renfermant du benzène, du toluène et des xylènes"
       RA-19bis: "encres, produits d'entretien contenant du benzène, du toluène, des xylènes"

@@ -11,19 +11,24 @@ entries:
   - name: coton
     synonyms: [poussière de coton, fibres de coton, cotton]
     classes: [plant-textiles, respiratory-sensitisers]
-    links: { RG-90: poussières de coton, RA-54: poussière de coton, RG-66bis: filatures du coton }
+    links:
+      {
+        RG-90: poussières textiles végétales,
+        RA-54: poussières textiles végétales,
+        RG-66bis: filatures du coton,
+      }
   - name: lin
     synonyms: [poussière de lin, fibres de lin, flax]
     classes: [plant-textiles, respiratory-sensitisers]
-    links: { RG-90: 'poussières de coton, lin', RA-54: 'poussière de coton, lin' }
+    links: { RG-90: 'poussières textiles végétales', RA-54: 'poussières textiles végétales' }
   - name: chanvre
     synonyms: [poussière de chanvre, fibres de chanvre, hemp]
     classes: [plant-textiles, respiratory-sensitisers]
-    links: { RG-90: 'coton, lin, chanvre', RA-54: 'coton, lin, chanvre' }
+    links: { RG-90: 'poussières textiles végétales', RA-54: 'poussières textiles végétales' }
   - name: sisal
     synonyms: [poussière de sisal]
     classes: [plant-textiles, respiratory-sensitisers]
-    links: { RG-90: 'coton, lin, chanvre, sisal' }
+    links: { RG-90: 'poussières textiles végétales' }
   - name: jute
     synonyms: [toile de jute]
     classes: [plant-textiles, respiratory-sensitisers]
