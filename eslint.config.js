@@ -29,7 +29,10 @@ export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'test-results', 'playwright-report']),
   expoConfig,
   prettierConfig,
-  { rules: { 'no-shadow': 'error', 'prefer-const': 'error' } },
+  {
+    languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
+    rules: { 'no-shadow': 'error', 'prefer-const': 'error' },
+  },
   {
     ignores: ['**/*.test.js'],
     rules: { 'import/no-restricted-paths': ['error', { zones: restrictedZones }] },

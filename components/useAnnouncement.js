@@ -8,7 +8,9 @@ export function useAnnouncement(message) {
   useEffect(() => {
     if (!message) return undefined;
     const timeoutId = setTimeout(
-      () => AccessibilityInfo.announceForAccessibility(message),
+      // Queued, so that a count does not interrupt a warning. A browser lacks the call, and reads
+      // the roles "status" and "alert" instead.
+      () => AccessibilityInfo.announceForAccessibilityWithOptions?.(message, { queue: true }),
       ANNOUNCEMENT_DELAY_MS,
     );
     return () => clearTimeout(timeoutId);

@@ -48,13 +48,17 @@ export async function createFavouritesStore({ database, contentStore, toastStore
       async addFavourite(tableId) {
         if (findFavourite(tableId)) return;
         lastPosition += 1;
-        await putFavourite({
-          tableId,
-          position: lastPosition,
-          title: getCatalogue().getTable(tableId).title,
-          addedAt: new Date().toISOString(),
-          seenEventIds: listEventIds(tableId),
-        });
+        // Saving again a table that was just removed is an undo, so a double tap loses nothing.
+        const removedFavourite = get().undoStack.find((entry) => entry.tableId === tableId);
+        await putFavourite(
+          removedFavourite ?? {
+            tableId,
+            position: lastPosition,
+            title: getCatalogue().getTable(tableId).title,
+            addedAt: new Date().toISOString(),
+            seenEventIds: listEventIds(tableId),
+          },
+        );
       },
 
       async removeFavourite(tableId) {

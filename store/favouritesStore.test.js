@@ -49,6 +49,7 @@ test('an event that arrives after saving marks the favourite until it is read', 
   const app = await startWithFavourites(['RG-57', 'RG-4']);
   expect(getChangedIds(app)).toEqual([]);
   await app.refreshWatch('newEvent');
+  await Promise.all(['RG-4', 'RG-4'].map(app.getState('favourites').toggleFavourite));
   await app.restart();
   expect(getChangedIds(app)).toEqual(['RG-4']);
   await app.getState('favourites').markTableRead('RG-4');
@@ -62,7 +63,9 @@ const COMMANDS = {
     await app.getState('favourites').addFavourite(tableId);
     if (model.saved.some((entry) => entry.tableId === tableId)) return;
     const { addedAt } = getFavourites(app).at(-1);
-    model.saved.push({ tableId, addedAt, rank: model.nextRank++ });
+    const removedEntry = model.removed.find((entry) => entry.tableId === tableId);
+    model.saved.push(removedEntry ?? { tableId, addedAt, rank: model.nextRank++ });
+    model.saved.sort((left, right) => left.rank - right.rank);
     model.removed = model.removed.filter((entry) => entry.tableId !== tableId);
   },
   async remove(app, model, tableId) {

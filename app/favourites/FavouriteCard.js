@@ -12,10 +12,11 @@ import { TableCard } from '../../components/TableCard.js';
 import { RADIUS, SPACING } from '../../constants/spacing.js';
 import { layout } from '../../constants/styles.js';
 import { useAppStore, useCatalogue } from '../../context/StoresContext.js';
+import { getSuccessorId } from '../../lib/content/crossReferences.js';
 import { parseTableId } from '../../lib/content/tableId.js';
 import { getUnseenEvents } from '../../lib/favourites.js';
 import { useOpenTable } from '../hooks/useOpenTable.js';
-import { getSuccessor, TableLink } from '../table/TableLink.js';
+import { SuccessorLink } from '../table/TableLink.js';
 import { EventSummary } from '../watch/EventSummary.js';
 import { useFavourite } from './useFavourite.js';
 
@@ -30,13 +31,14 @@ function RemovalBackground() {
   );
 }
 
-function SuccessorActions({ labelKey, tableId }) {
+function SuccessorActions({ table }) {
+  const tableId = getSuccessorId(table);
   const { t } = useTranslation();
   const addFavourite = useAppStore('favourites', (state) => state.addFavourite);
   const isSaved = Boolean(useFavourite(tableId));
   return (
     <>
-      <TableLink labelKey={labelKey} tableId={tableId} />
+      <SuccessorLink table={table} />
       {!isSaved && (
         <Button
           mode="text"
@@ -59,7 +61,6 @@ export const FavouriteCard = memo(function FavouriteCard({ favourite }) {
   const isSwipingRef = useRef(false);
   const table = catalogue.getTable(tableId);
   const unseenEvents = getUnseenEvents(catalogue, favourite);
-  const successor = getSuccessor(table);
 
   async function removeBySwipe() {
     await removeFavourite(tableId);
@@ -91,7 +92,7 @@ export const FavouriteCard = memo(function FavouriteCard({ favourite }) {
             onPress={() => removeFavourite(tableId)}
           />
         }
-        footer={successor && <SuccessorActions {...successor} />}
+        footer={table && getSuccessorId(table) && <SuccessorActions table={table} />}
         accessibilityActions={[
           { name: 'remove', label: t('favourites.remove', parseTableId(tableId)) },
         ]}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { AppText } from '../../components/AppText.js';
@@ -11,6 +11,9 @@ import { useAppStore, useCatalogue } from '../../context/StoresContext.js';
 import { listChangedFavourites } from '../../lib/favourites.js';
 import { TABS } from './tabs.js';
 
+// iOS has no accessibility trait for the role "tab".
+const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
+
 function TabButton({ name, isSelected, badgeCount, onPress }) {
   const { t } = useTranslation();
   const { colors, isLargeText } = useTheme();
@@ -18,7 +21,7 @@ function TabButton({ name, isSelected, badgeCount, onPress }) {
   const label = t(`tab.${name}`);
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       aria-label={
         badgeCount > 0 ? `${label}, ${t('favourites.changedCount', { count: badgeCount })}` : label

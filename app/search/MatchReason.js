@@ -4,7 +4,7 @@ import { useTheme } from 'react-native-paper';
 
 import { AppText } from '../../components/AppText.js';
 import { SPACING } from '../../constants/spacing.js';
-import { createExcerpt, PATH_SEPARATOR } from '../../lib/search/index.js';
+import { createExcerpt, formatMatchPath } from '../../lib/search/index.js';
 
 /** One line that says why a table matched, with the matched words highlighted. */
 export function MatchReason({ match }) {
@@ -19,7 +19,7 @@ export function MatchReason({ match }) {
         <AppText testID="highlight" variant="label" style={{ backgroundColor: colors.highlight }}>
           {matched}
         </AppText>
-        {match.via ? after + PATH_SEPARATOR + match.via : after}
+        {formatMatchPath({ term: after, via: match.via })}
       </AppText>
     </AppText>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Heading } from '../../components/AppText.js';
@@ -9,7 +10,7 @@ import { WorkList } from './WorkList.js';
 const MAX_PROMINENT_HEADING_LENGTH = 120;
 
 /** Displays one item of createTableOutline. */
-export function OutlineItem({ item, isMatched, onShowWorks }) {
+export const OutlineItem = memo(function OutlineItem({ item, isMatched, onShowWorks }) {
   if (item.type === 'works') return <WorkList item={item} />;
   if (item.type === 'row') {
     return <DiseaseRowCard item={item} isMatched={isMatched} onShowWorks={onShowWorks} />;
@@ -27,6 +28,6 @@ export function OutlineItem({ item, isMatched, onShowWorks }) {
       {item.text}
     </Heading>
   );
-}
+});
 
 const styles = StyleSheet.create({ topLevel: { marginTop: SPACING.sm } });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice.js';
 import { useCatalogue } from '../../context/StoresContext.js';
 import { EventSummary } from '../watch/EventSummary.js';
-import { getSuccessor, TableLink } from './TableLink.js';
+import { SuccessorLink } from './TableLink.js';
 
 function EventNotice({ events, ...noticeProps }) {
   if (events.length === 0) return null;
@@ -19,14 +19,14 @@ function EventNotice({ events, ...noticeProps }) {
 function RepealNotice({ table }) {
   const { status, repealedOn } = table;
   const { t } = useTranslation();
-  const successor = getSuccessor(table);
+
   return (
     <Notice
       tone="primary"
       title={repealedOn ? t(`event.${status}`, { date: repealedOn }) : t(`status.${status}`)}
       message={t('table.repealedMessage')}
     >
-      {successor && <TableLink {...successor} />}
+      <SuccessorLink table={table} />
     </Notice>
   );
 }

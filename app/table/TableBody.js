@@ -80,7 +80,7 @@ export function TableBody({ table, matches, header }) {
               />
             </View>
           ))}
-          {itemCount >= items.length && <TableDetails table={table} notes={otherNotes} />}
+          {isComplete && <TableDetails table={table} notes={otherNotes} />}
           <Notice tone="muted" message={t('disclaimer.line')} />
         </View>
       </ScrollView>

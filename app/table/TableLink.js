@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button.js';
 import { useCatalogue } from '../../context/StoresContext.js';
-import { findCrossReferences } from '../../lib/content/crossReferences.js';
+import { findCrossReferences, getSuccessorId } from '../../lib/content/crossReferences.js';
 import { parseTableId } from '../../lib/content/tableId.js';
 import { useOpenTable } from '../hooks/useOpenTable.js';
 
@@ -28,10 +28,9 @@ export function CrossReferenceLinks({ text, tableId }) {
     .map((citedId) => <TableLink key={citedId} tableId={citedId} />);
 }
 
-/** Returns the TableLink props of the table that replaced `table` or covers its subject, or null. */
-export function getSuccessor(table) {
-  if (table?.replacedById) return { tableId: table.replacedById, labelKey: 'table.replacedBy' };
-  if (table?.relatedTableId)
-    return { tableId: table.relatedTableId, labelKey: 'table.sameSubject' };
-  return null;
+/** A link to the table that replaced `table`, or else to the one that covers its subject. */
+export function SuccessorLink({ table }) {
+  const successorId = getSuccessorId(table);
+  const labelKey = table.replacedById ? 'table.replacedBy' : 'table.sameSubject';
+  return successorId && <TableLink tableId={successorId} labelKey={labelKey} />;
 }

@@ -50,6 +50,7 @@ export function Sheet({ title, onClose, onSystemBack = onClose, children }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onSystemBack}
     >
