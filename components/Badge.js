@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -5,7 +6,7 @@ import { RADIUS } from '../constants/spacing.js';
 import { AppText } from './AppText.js';
 
 /** `tone` names a theme colour that has a container colour. */
-export function Badge({ label, tone = 'muted' }) {
+export const Badge = memo(function Badge({ label, tone = 'muted' }) {
   const { colors } = useTheme();
   return (
     <AppText
@@ -16,7 +17,7 @@ export function Badge({ label, tone = 'muted' }) {
       {label}
     </AppText>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: RADIUS.badge },

@@ -55,8 +55,8 @@ export const ResultList = memo(function ResultList({ response }) {
       }
       ListEmptyComponent={<NoResults response={response} />}
       initialNumToRender={FIRST_PAGE_SIZE}
-      maxToRenderPerBatch={4}
-      windowSize={5}
+      maxToRenderPerBatch={3}
+      windowSize={3}
       contentContainerStyle={layout.listPage}
       {...KEYBOARD_SCROLL_PROPS}
     />
