@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-export const BUNDLE_PATH = 'assets/content/bundle.json';
+const BUNDLE_PATH = 'assets/content/bundle.json';
 
 export function readShippedBundle() {
   return JSON.parse(readFileSync(BUNDLE_PATH, 'utf8'));
