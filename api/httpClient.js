@@ -31,12 +31,12 @@ export function createHttpClient({ baseUrl, adapter, timeoutMs = REQUEST_TIMEOUT
 
   async function getText(url, params) {
     assertApiOrigin(url);
-    const sizeLimit = new AbortController();
+    const abortController = new AbortController();
     const onDownloadProgress = ({ loaded, total = 0 }) => {
-      if (Math.max(loaded, total) > MAX_RESPONSE_BYTES) sizeLimit.abort();
+      if (Math.max(loaded, total) > MAX_RESPONSE_BYTES) abortController.abort();
     };
     const response = await axios
-      .get(url, { params, onDownloadProgress, signal: sizeLimit.signal })
+      .get(url, { params, onDownloadProgress, signal: abortController.signal })
       .catch((cause) => {
         throw new ApiError(getErrorKind(cause), `GET ${url} failed: ${cause.message}`, { cause });
       });

@@ -1,10 +1,10 @@
 import { WebView } from 'react-native-webview';
 
 // The library hands a URL outside its whitelist to another app. Listing every origin sends each
-// navigation to isHttpsRequest instead, which blocks it.
+// navigation to isAllowedRequest instead, which blocks it.
 const ALL_ORIGINS = ['*'];
 
-function isHttpsRequest({ url }) {
+function isAllowedRequest({ url }) {
   // iOS also asks about the empty frames of a page.
   return /^(https:\/\/|about:(blank|srcdoc)$)/.test(url);
 }
@@ -17,7 +17,7 @@ export function WebPage({ url, title, onLoad, onError }) {
       source={{ uri: url }}
       accessibilityLabel={title}
       originWhitelist={ALL_ORIGINS}
-      onShouldStartLoadWithRequest={isHttpsRequest}
+      onShouldStartLoadWithRequest={isAllowedRequest}
       setSupportMultipleWindows={false}
       onLoad={onLoad}
       onError={onError}

@@ -16,7 +16,7 @@ function SeriesCard({ figures }) {
   const maxValue = Math.max(...figures.map((figure) => figure.value));
   const figuresBySource = groupBy(figures, ({ source }) => `${source.label} ${source.url}`);
   return (
-    <Card testID="series">
+    <Card>
       <View>
         <Heading variant="strong">{label}</Heading>
         <AppText variant="small" color="muted">

@@ -3,7 +3,7 @@ import { Button } from '../../components/Button.js';
 import { useOpenOfficialText } from '../hooks/useOpenOfficialText.js';
 
 /** Names a source, as a link to the web view if it has a `url`. */
-export function SourceLink({ label, url, isFrench = true, color }) {
+export function SourceLink({ label, url, isFrench = true }) {
   const openOfficialText = useOpenOfficialText();
   if (!url) {
     return (
@@ -17,7 +17,6 @@ export function SourceLink({ label, url, isFrench = true, color }) {
       role="link"
       mode="text"
       icon="open-in-new"
-      color={color}
       isFrench={isFrench}
       label={label}
       onPress={() => openOfficialText(url)}

@@ -75,7 +75,6 @@ export function WatchScreen() {
       }
     >
       <SectionList
-        testID="watch-list"
         sections={sections}
         stickySectionHeadersEnabled={false}
         refreshControl={

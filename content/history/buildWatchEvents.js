@@ -1,4 +1,4 @@
-import { compareTableIds } from '../../lib/content/tableId.js';
+import { compareWatchEvents } from '../../lib/content/watchEvents.js';
 import { getStartDate, listLegalVersions } from './articleVersions.js';
 import { createArticleUrl } from './legifrance.js';
 
@@ -49,8 +49,5 @@ export function buildWatchEvents(articles, historyData, trackingStartDate) {
       url: createArticleUrl(articleId),
       translations: { en: { summary: summary.en } },
     }))
-    .sort(
-      (left, right) =>
-        right.date.localeCompare(left.date) || compareTableIds(left.tableId, right.tableId),
-    );
+    .sort(compareWatchEvents);
 }

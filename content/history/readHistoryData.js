@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { TABLE_ID_PATTERN } from '../../lib/content/tableId.js';
+import { WATCH_EVENT_KINDS } from '../../lib/content/watchEvents.js';
 import { readDataDirectory, readDataFile } from '../dataFiles.js';
 import { createDecreeReference } from './legifrance.js';
 
@@ -33,7 +34,7 @@ function readChanges(decreeSchema) {
     applicability: z.strictObject({ fr: text, en: text }).optional(),
     changes: z.array(
       z.strictObject({
-        kind: z.enum(['created', 'amended', 'repealed', 'replaced']),
+        kind: z.enum(WATCH_EVENT_KINDS),
         articleIds: z.record(tableId, articleId),
         fr: text,
         en: text,

@@ -46,7 +46,7 @@ function createRecord(name, synonyms, links) {
   };
 }
 
-export function buildSubstances() {
+function buildSubstances() {
   const files = readDataDirectory('vocabulary/substances', substanceFileSchema);
   const resolveLinks = createLinkResolver(files);
   return files.flatMap((file) =>
@@ -73,7 +73,7 @@ function createMainTerm(entry, links) {
 }
 
 /** Builds the disease terms or the activities from the files of vocabulary/`directoryName`. */
-export function buildTerms(directoryName) {
+function buildTerms(directoryName) {
   const files = readDataDirectory(`vocabulary/${directoryName}`, termFileSchema);
   const resolveLinks = createLinkResolver(files);
   return files
@@ -85,7 +85,7 @@ export function buildTerms(directoryName) {
     });
 }
 
-export function buildExposureFamilies() {
+function buildExposureFamilies() {
   return readDataFile('vocabulary/families.yaml', familyFileSchema).map((family) => ({
     id: family.id,
     label: family.label,

@@ -1,7 +1,7 @@
 import { containsWords, foldText } from '../../lib/content/foldText.js';
 
 /** Lists the links of `records` whose excerpt is absent from `textsByTableId`, a Map of arrays. */
-export function findExcerptErrors(records, textsByTableId) {
+function findExcerptErrors(records, textsByTableId) {
   const foldedTexts = new Map(
     [...textsByTableId].map(([tableId, texts]) => [tableId, texts.map(foldText).join(' | ')]),
   );
@@ -19,7 +19,7 @@ export function findExcerptErrors(records, textsByTableId) {
 }
 
 /** Lists the CAS numbers that belong to more than one of `substances`. */
-export function findDuplicateCasErrors(substances) {
+function findDuplicateCasErrors(substances) {
   const namesByCasNumber = new Map();
   const errors = [];
   for (const { name, casNumbers } of substances) {

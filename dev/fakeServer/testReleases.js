@@ -21,7 +21,7 @@ export function raiseVersion(bundle, increment = 1) {
 }
 
 /** Returns `bundle` without `tableId` and without any reference to it. */
-export function removeTable(bundle, tableId) {
+function removeTable(bundle, tableId) {
   const omitId = (ids) => ids.filter((id) => id !== tableId);
   const omitRecords = (records) => records.filter((record) => record.tableId !== tableId);
   const unlinkEntries = (entries) =>

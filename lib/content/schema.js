@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { isValidCasNumber } from './casNumber.js';
 import { findIntegrityErrors } from './integrity.js';
 import { SCHEMES, TABLE_ID_PATTERN } from './tableId.js';
+import { WATCH_EVENT_KINDS } from './watchEvents.js';
 
 /** Format version of the content bundle. */
 export const SCHEMA_VERSION = 1;
@@ -76,7 +77,7 @@ const watchEvent = z.object({
   id: text,
   tableId,
   date,
-  kind: z.enum(['created', 'amended', 'repealed', 'replaced']),
+  kind: z.enum(WATCH_EVENT_KINDS),
   summary: text,
   refLabel: text,
   url: httpsUrl.nullable().default(null),

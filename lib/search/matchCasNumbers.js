@@ -1,6 +1,6 @@
 import { isValidCasNumber } from '../content/casNumber.js';
 import { removeDomainStopWords } from './domainWords.js';
-import { addMatches, createMatch, intersectMatches } from './matches.js';
+import { addMatch, createMatch, intersectMatches } from './matches.js';
 import { matchWords } from './matchWords.js';
 import { normalizeText } from './normalize.js';
 import { parseCasNumbers } from './parseCasNumbers.js';
@@ -9,9 +9,9 @@ function collectMatches(hits) {
   const matchesByTableId = new Map();
   for (const hit of hits) {
     for (const tableId of hit.group.tableIds) {
-      // Hundreds of numbers share a short prefix: one of them is reason enough.
+      // Hundreds of numbers share a short prefix, so each table keeps one prefix match.
       if (hit.matchType === 'prefix' && matchesByTableId.has(tableId)) continue;
-      addMatches(matchesByTableId, tableId, [createMatch(hit, tableId)]);
+      addMatch(matchesByTableId, tableId, createMatch(hit, tableId));
     }
   }
   return matchesByTableId;
@@ -61,7 +61,7 @@ export function matchCasNumbers(searchIndex, query) {
   const { groupsByCasNumber } = searchIndex;
   const { casNumbers, compactNumber, prefix, remainder } = parseCasNumbers(query);
   let hits = prefix ? findPrefixHits(groupsByCasNumber, prefix) : [];
-  // "64742" can be a number with no hyphens or the start of one: the catalogue decides.
+  // "64742" can be a number with no hyphens or the start of one. A catalogue match has priority.
   if (compactNumber && isValidCasNumber(compactNumber)) {
     if (groupsByCasNumber.has(compactNumber) || hits.length === 0) casNumbers.push(compactNumber);
   }

@@ -9,9 +9,7 @@ import { matchTableReferences, parseTableReferences } from './tableNumbers.js';
 export function matchQuery({ termIndex, tableNumbers }, query) {
   const textOutcome = matchWords(termIndex, getQueryWords(query));
   const { references, remainder } = parseTableReferences(query);
-  const [longestSpan] = textOutcome.spans;
-  const isTerm = longestSpan?.isTerm && longestSpan.words.length === textOutcome.words.length;
-  if (references.length === 0 || isTerm) return textOutcome;
+  if (references.length === 0 || textOutcome.isTerm) return textOutcome;
 
   const numberMatches = matchTableReferences(tableNumbers, references);
   const otherWords = normalizeText(remainder).words;

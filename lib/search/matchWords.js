@@ -36,10 +36,10 @@ function isRedundant(candidate, other) {
 
 /**
  * Finds the tables in which every required word of `queryWords` lies in a span that matches.
- * Also returns the `words` that were searched and their `spans`, for notices and suggestions.
+ * Also returns the `words`, `spans` and `isTerm` of findQuerySpans.
  */
 export function matchWords(termIndex, queryWords) {
-  const { words, spans, requiredMask } = findQuerySpans(termIndex, queryWords);
+  const { words, spans, requiredMask, isTerm } = findQuerySpans(termIndex, queryWords);
   const spanCandidates = spans.map((span) => selectBestCandidates(termIndex, span));
   const coveredMasks = new Map();
   spanCandidates.forEach((candidatesByTableId, spanIndex) => {
@@ -62,5 +62,5 @@ export function matchWords(termIndex, queryWords) {
       candidates.map((candidate) => createMatch(candidate, tableId)),
     );
   });
-  return { matchesByTableId, words, spans };
+  return { matchesByTableId, words, spans, isTerm };
 }

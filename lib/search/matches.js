@@ -31,9 +31,9 @@ export function createMatch({ group, term, matchType, words }, tableId) {
   };
 }
 
-/** Appends `matches` to the list of `tableId` in `matchesByTableId`. */
-export function addMatches(matchesByTableId, tableId, matches) {
-  matchesByTableId.set(tableId, (matchesByTableId.get(tableId) ?? []).concat(matches));
+/** Appends `match` to the list of `tableId` in `matchesByTableId`. */
+export function addMatch(matchesByTableId, tableId, match) {
+  matchesByTableId.set(tableId, [...(matchesByTableId.get(tableId) ?? []), match]);
 }
 
 /** Keeps the tables that are in both maps, with the matches of both. */

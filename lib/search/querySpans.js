@@ -49,9 +49,14 @@ function findAllSpans(termIndex, words) {
   return spans.sort((left, right) => right.words.length - left.words.length);
 }
 
+function selectTermSpan(span) {
+  return { words: span.words, spans: [span], requiredMask: span.wordMask, isTerm: true };
+}
+
 /**
  * Returns the `words` of `queryWords` to search, their `spans` that match a term, longest first,
- * and `requiredMask`, which has a bit for each word that a table must match.
+ * and `requiredMask`, which has a bit for each word that a table must match. With `isTerm`, the
+ * query equals a vocabulary term and is not split.
  */
 export function findQuerySpans(termIndex, queryWords) {
   const keywords = removeDomainStopWords(queryWords);
@@ -60,17 +65,14 @@ export function findQuerySpans(termIndex, queryWords) {
     words.length < queryWords.length
       ? createSpan(termIndex, queryWords.slice(0, MAX_WORD_COUNT))
       : null;
-  if (literalSpan?.isTerm)
-    return { words: literalSpan.words, spans: [literalSpan], requiredMask: literalSpan.wordMask };
+  if (literalSpan?.isTerm) return selectTermSpan(literalSpan);
 
   const spans = findAllSpans(termIndex, words);
   const fullMask = 2 ** words.length - 1;
-  if (spans[0]?.wordMask === fullMask && spans[0].isTerm) {
-    return { words, spans: [spans[0]], requiredMask: fullMask };
-  }
+  if (spans[0]?.wordMask === fullMask && spans[0].isTerm) return selectTermSpan(spans[0]);
   // Official text pasted as it is matches with its stop words.
   if (literalSpan?.hits.length > 0) spans.push({ ...literalSpan, wordMask: fullMask });
   const isLastOptional =
     words.length > 1 && words.at(-1) === queryWords.at(-1) && isOptionalLastWord(words.at(-1));
-  return { words, spans, requiredMask: isLastOptional ? fullMask >> 1 : fullMask };
+  return { words, spans, requiredMask: isLastOptional ? fullMask >> 1 : fullMask, isTerm: false };
 }

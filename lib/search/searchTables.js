@@ -54,7 +54,7 @@ function explainTextOutcome({ tables }, outcome, query) {
 
 /**
  * Lists the tables whose pending events match `query`. A table that is not installed has no
- * vocabulary, so it also answers to the subject of its base table: silica gives "25 ter".
+ * vocabulary, so it is also listed when its base table matches: silica gives "25 ter".
  */
 function findPendingTableIds({ amendments, tableAttributes }, query, matchesByTableId) {
   const tableIds = new Set(matchQuery(amendments, query).matchesByTableId.keys());

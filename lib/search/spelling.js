@@ -66,7 +66,7 @@ export function findSimilarWords(termIndex, word) {
     } else if (otherKey[0] === initial || otherKey.endsWith(ending)) {
       errorCount = countTypingErrors(key, otherKey);
     }
-    // A swap of two letters can change their sounds, so the spelling has a say near the limit.
+    // A transposition can change the phonetic key, so a key one error over the limit is rechecked.
     if (errorCount > maxErrorCount + 1 || words[index] === word) continue;
     const spellingErrorCount = countTypingErrors(word, words[index]);
     if (Math.min(errorCount, spellingErrorCount) <= maxErrorCount) {

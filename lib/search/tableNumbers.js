@@ -1,5 +1,5 @@
 import { foldCharacters } from '../content/foldText.js';
-import { addMatches } from './matches.js';
+import { addMatch } from './matches.js';
 import { getPoints } from './scoring.js';
 
 const SCHEME = '(t?r[ga]|msa|(?:regime )?(?:general|agricole|agricultural)(?: scheme)?)';
@@ -56,18 +56,16 @@ export function matchTableReferences(tableNumbers, references) {
       const matchType = getMatchType(isWordStart ? {} : reference, suffix);
       if (!matchType || (reference.scheme && reference.scheme !== scheme)) continue;
       if (matchesByTableId.get(id)?.some((match) => match.matchType === matchType)) continue;
-      addMatches(matchesByTableId, id, [
-        {
-          field: 'tableNumber',
-          term: number,
-          via: '',
-          matchType,
-          points: getPoints('tableNumber', matchType),
-          words: [],
-          sourceExcerpts: [],
-          sectionLetter: matchType === 'exact' ? reference.letter?.toUpperCase() : undefined,
-        },
-      ]);
+      addMatch(matchesByTableId, id, {
+        field: 'tableNumber',
+        term: number,
+        via: '',
+        matchType,
+        points: getPoints('tableNumber', matchType),
+        words: [],
+        sourceExcerpts: [],
+        sectionLetter: matchType === 'exact' ? reference.letter?.toUpperCase() : undefined,
+      });
     }
   }
   return matchesByTableId;
