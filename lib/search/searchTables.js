@@ -6,7 +6,7 @@ import { suggestCasNumbers, suggestQueries } from './suggestions.js';
 export const MAX_QUERY_LENGTH = 5000;
 
 /** A percentage or a range of percentages: "37%", "10 - < 25 %". */
-const CONCENTRATION_PATTERN = /(?:\d[\d.,]{0,5}[ %<>=≤≥àa-]{1,6})?\d[\d.,]{0,5} ?%/g;
+const CONCENTRATION_PATTERN = /(?:\d[\d.,]{0,5}[ %]{0,3}[<>=≤≥àa-][ <>=≤≥]{0,4})?\d[\d.,]{0,5} ?%/g;
 
 const CAS_NOTICE_CODES = { invalid: 'invalid_cas_check_digit', unknown: 'unknown_cas' };
 

@@ -2,15 +2,17 @@ import { foldCharacters } from '../content/foldText.js';
 import { addMatch } from './matches.js';
 import { getPoints } from './scoring.js';
 
-const SCHEME = '(t?r[ga]|msa|(?:regime )?(?:general|agricole|agricultural)(?: scheme)?)';
+const SCHEME = '(?:t?r[ga]|msa|(?:regime )?(?:general|agricole|agricultural)(?: scheme)?)';
 const KEYWORD = '(?:tableaux?|tables?|tab|tmp|mp|t|numero|no|n)';
 const GAP = '[\\s.,:°#(-]*';
 
-/** Groups: keywords and scheme, scheme, digits, suffix, section letter, trailing scheme. */
+const SCHEME_PATTERN = new RegExp(SCHEME);
+
+/** Groups: keywords and leading scheme, digits, suffix, section letter, trailing scheme. */
 const REFERENCE_PATTERN = new RegExp(
   `(?<![a-z0-9]|[a-z0-9]-|\\d[.,])((?:(?:${SCHEME}|${KEYWORD})${GAP}){0,5})0{0,2}([1-9]\\d{0,2})` +
     `(?:[\\s-]*(bis?|ter?|quater))?(?:[\\s-]*([a-z])(?:\\d|(?<=\\d[a-z])[a-e]+)?(?!['’]))?` +
-    `(?:${GAP}(?:du )?${SCHEME}(?!${GAP}\\d))?` +
+    `(?:${GAP}(?:du )?(${SCHEME})(?!${GAP}\\d))?` +
     `(?![a-z0-9]|[.,]\\d|-[a-z0-9])`,
   'g',
 );
@@ -23,8 +25,8 @@ export function parseTableReferences(query) {
   const references = [];
   const remainder = foldCharacters(query).replace(
     REFERENCE_PATTERN,
-    (reference, keywords, leadingScheme, digits, suffix, letter, trailingScheme) => {
-      const schemeName = leadingScheme || trailingScheme;
+    (reference, keywords, digits, suffix, letter, trailingScheme) => {
+      const schemeName = SCHEME_PATTERN.exec(keywords)?.[0] ?? trailingScheme;
       references.push({
         baseNumber: Number(digits),
         suffix,

@@ -27,6 +27,9 @@ test.each([
   ['25 A2', { 'RG-25': 100, 'RA-25': 100 }],
   ['57AB', { 'RG-57': 100, 'RA-57': 100 }],
   ['tableau 98 indemnisation', { 'RG-98': 100 }],
+  ['RG n° 57', { 'RG-57': 100 }],
+  ['régime agricole, tableau 57', { 'RA-57': 100, 'RA-57bis': 60 }],
+  ['tableau 98 25 %', { 'RG-98': 100 }],
   ['300', {}],
 ])('"%s" scores %j', (query, expected) => {
   expect(getScores(query)).toEqual(expected);
